@@ -14,7 +14,7 @@ const zones = [
   ...oneWay('api/src', [['controllers', 'jobs'], ['middleware'], ['domain'], ['adapters'], ['db', 'models']]),
   { target: 'app/src/components', from: inside('app/src', ['navigation', 'scenes', 'hooks', 'recoil']) },
   { target: 'app/src/components', from: 'app/src/services', except: ['./device'] },
-  { target: 'app/src/scenes', from: 'app/src/services', except: ['./device', './clock.js'] },
+  { target: 'app/src/scenes', from: 'app/src/services', except: ['./device'] },
   { target: 'app', from: 'api' },
   { target: 'api', from: 'app' },
   { target: 'rules', from: ['api', 'app'] },
