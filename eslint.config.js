@@ -50,5 +50,5 @@ export default [
     },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: ['app/test/**', 'app/**/*.test.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  { files: ['app/test/**', 'app/__mocks__/**', 'app/**/*.test.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -1,0 +1,5 @@
+export default {
+  config: jest.fn(),
+  MediaCollection: { copyToMediaStore: jest.fn() },
+  android: { actionViewIntent: jest.fn() },
+};
