@@ -1,0 +1,108 @@
+import { openAccount } from './account';
+import { request } from './http';
+import { newEncryptionKey, newId } from './ids';
+import { online, watchNetwork } from './network';
+import { createObservable } from './observable';
+import { queryClient, refreshScreens } from './queries';
+import { sessionSecrets } from './storage/keystore';
+import { preferences } from './storage/preferences';
+import { deleteVaults } from './storage/vault';
+
+const SAVED_DATA = 'saved-';
+
+/** `endedBy` is the server's code (`signed_out` or `deactivated`) when it was the server that ended the last session. */
+export const session = createObservable({ ready: false, portal: preferences.get('portal'), user: null, account: null, endedBy: null });
+
+const update = (changes) => session.set({ ...session.get(), ...changes });
+const cleanUps = new Set();
+let credentials = null;
+let turn = Promise.resolve();
+
+/** Opening and closing take turns, so that the end of one session never wipes the start of the next. */
+function inTurn(step) {
+  const done = turn.then(step);
+  turn = done.catch(() => {});
+  return done;
+}
+
+async function open(stored) {
+  const account = await openAccount(stored, { onSessionEnded: (code) => inTurn(() => close(account, code)) });
+  credentials = stored;
+  update({ ready: true, user: stored.user, account, endedBy: null });
+}
+
+async function close(account, endedBy) {
+  if (!account || account !== session.get().account) return;
+  credentials = null;
+  await Promise.allSettled([account.close(), sessionSecrets.remove('session')]);
+  update({ user: null, account: null, endedBy });
+  queryClient.clear();
+  await Promise.allSettled([deleteVaults(SAVED_DATA), ...[...cleanUps].map(async (cleanUp) => cleanUp())]);
+}
+
+async function restore() {
+  try {
+    const stored = await sessionSecrets.get('session');
+    if (stored && !credentials) await open(JSON.parse(stored));
+  } catch (error) {
+    console.warn('The saved session could not be opened.', error.message);
+  }
+  update({ ready: true });
+}
+
+/** Reopens the saved session with no request, and returns the function that stops all background work. */
+export function startSession() {
+  const stops = [watchNetwork(), online.subscribe((isOnline) => isOnline && refreshScreens())];
+  inTurn(restore).then(refreshUser);
+  return () => {
+    stops.forEach((stop) => stop());
+    return inTurn(() => {
+      credentials = null;
+      return session.get().account?.close();
+    });
+  };
+}
+
+export function choosePortal(portal) {
+  if (portal) preferences.set('portal', portal);
+  else preferences.remove('portal');
+  update({ portal });
+}
+
+export async function signIn({ email, password, portal = session.get().portal }) {
+  const { data } = await request({ method: 'POST', path: '/auth/login', body: { email, password, portal } });
+  await inTurn(async () => {
+    await close(session.get().account, null);
+    await deleteVaults(SAVED_DATA);
+    const stored = { token: data.token, user: data.user, savedData: { name: SAVED_DATA + newId(), key: newEncryptionKey() } };
+    await sessionSecrets.set('session', JSON.stringify(stored));
+    await open(stored);
+  });
+  return data.user;
+}
+
+export function signOut() {
+  const { account } = session.get();
+  // Poor signal must not keep anyone signed in. A token that the server never hears about lapses there unused.
+  if (credentials) request({ method: 'POST', path: '/auth/logout', token: credentials.token }).catch(() => {});
+  return inTurn(() => close(account, null));
+}
+
+/** Runs `cleanUp` whenever a session ends, for whatever reason. Returns the function that cancels this. */
+export function onSignOut(cleanUp) {
+  cleanUps.add(cleanUp);
+  return () => cleanUps.delete(cleanUp);
+}
+
+/** Picks up a changed name, role or permission. A failure leaves the user as last known. */
+export async function refreshUser() {
+  const { account } = session.get();
+  const answer = await account?.request({ path: '/me' }).catch(() => null);
+  if (!answer) return;
+  await inTurn(async () => {
+    if (account !== session.get().account || !credentials || JSON.stringify(answer.data) === JSON.stringify(credentials.user)) return;
+    credentials = { ...credentials, user: answer.data };
+    update({ user: answer.data });
+    await sessionSecrets.set('session', JSON.stringify(credentials));
+  });
+}

@@ -1,0 +1,14 @@
+import { preferences } from './preferences';
+
+/** A browser has no keystore: the session lasts as long as the tab. */
+export const sessionSecrets = {
+  get: async (name) => sessionStorage.getItem(`admissions.${name}`),
+  set: async (name, value) => sessionStorage.setItem(`admissions.${name}`, value),
+  remove: async (name) => sessionStorage.removeItem(`admissions.${name}`),
+};
+
+export const lastingSecret = (name, create) =>
+  navigator.locks.request(`secret.${name}`, () => {
+    if (!preferences.get(name)) preferences.set(name, create());
+    return preferences.get(name);
+  });
