@@ -1,0 +1,15 @@
+// Everything about the phone builds that can be checked without Xcode or the Android SDK.
+import { mkdirSync, rmSync } from 'node:fs';
+import { checkBundle } from './native/bundles.js';
+import { checkAutolinking, checkCodegen } from './native/linking.js';
+import { inOutput } from './native/paths.js';
+import { checkProjects } from './native/projects.js';
+
+rmSync(inOutput(), { recursive: true, force: true });
+mkdirSync(inOutput(), { recursive: true });
+
+console.log(checkProjects());
+console.log(await checkAutolinking());
+console.log(await checkCodegen());
+console.log(await checkBundle('ios'));
+console.log(await checkBundle('android'));
