@@ -1,0 +1,82 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { IconButton } from './Button';
+import { Fill, Inline, Stack } from './Layout';
+import { Strong, Subline, Title } from './Text';
+import { Touchable } from './Touchable';
+
+function HeaderAction({ label, icon, busy, onPress, ...rest }) {
+  const { colors } = useTheme();
+  if (icon && !busy) return <IconButton icon={icon} tone="onHeader" label={label} onPress={onPress} {...rest} />;
+  return (
+    <TextAction label={label} aria-busy={busy} onPress={busy ? undefined : onPress} {...rest}>
+      {busy ? <ActivityIndicator aria-hidden color={colors.onHeader} /> : <Strong tone="onHeader">{label}</Strong>}
+    </TextAction>
+  );
+}
+
+/** With a back arrow the actions share its row, above the title; without one they share the title's. */
+export function ScreenHeader({ title, subtitle, onBack, actions = [], children }) {
+  const { t } = useTranslation();
+  const buttons = (
+    <Actions gap={0}>
+      {actions.filter(Boolean).map((action) => (
+        <HeaderAction key={action.label} {...action} />
+      ))}
+    </Actions>
+  );
+  return (
+    <Frame $hasBack={Boolean(onBack)}>
+      {onBack && (
+        <Inline spread>
+          <Back icon={ArrowLeft} tone="onHeader" size={24} label={t('back')} onPress={onBack} />
+          {buttons}
+        </Inline>
+      )}
+      <Stack>
+        <TitleLine $tall={!onBack}>
+          <Fill gap={2}>
+            {Boolean(title) && (
+              <Title role="heading" tone="onHeader" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Title>
+            )}
+            {Boolean(subtitle) && (
+              <Subline tone="onHeader" numberOfLines={2}>
+                {subtitle}
+              </Subline>
+            )}
+          </Fill>
+          {!onBack && buttons}
+        </TitleLine>
+        {children}
+      </Stack>
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  padding: ${({ $hasBack }) => ($hasBack ? 4 : 14)}px ${({ theme }) => theme.gutter}px 14px;
+`;
+
+const TitleLine = styled(Inline)`
+  min-height: ${({ theme, $tall }) => ($tall ? theme.target : 0)}px;
+`;
+
+const Back = styled(IconButton)`
+  margin-left: -12px;
+`;
+
+const Actions = styled(Inline)`
+  margin-right: -10px;
+`;
+
+const TextAction = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  min-width: ${({ theme }) => theme.target}px;
+  min-height: ${({ theme }) => theme.target}px;
+  padding: 0px 10px;
+`;

@@ -1,0 +1,81 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { sentenceFor } from '../locales/words';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Strong, Subline } from './Text';
+
+export function LoadingState() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Centre>
+      <ActivityIndicator size="large" color={colors.primary} aria-label={t('loading')} />
+    </Centre>
+  );
+}
+
+/** Says why there is nothing and what to do next. `action` is a Button's props. */
+export function EmptyState({ icon = Inbox, title, message, action }) {
+  return (
+    <Centre>
+      <Halo>
+        <Icon icon={icon} size={30} />
+      </Halo>
+      {Boolean(title) && <Strong centred>{title}</Strong>}
+      {Boolean(message) && (
+        <Subline tone="quiet" centred>
+          {message}
+        </Subline>
+      )}
+      {action && <Action compact {...action} />}
+    </Centre>
+  );
+}
+
+export function NotAvailableState() {
+  const { t } = useTranslation();
+  return <EmptyState icon={Lock} title={t('state.notAvailable')} message={t('state.notAvailableHelp')} />;
+}
+
+/** True when the server has said that this account may not have the data, so a saved copy must not be shown either. */
+export const isWithheld = (error) => ['not_available', 'forbidden', 'removed'].includes(error?.code);
+
+export function ErrorState({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (error?.code === 'removed') return <EmptyState icon={Trash} title={t('state.removed')} message={t('state.removedHelp')} />;
+  if (isWithheld(error)) return <NotAvailableState />;
+  return (
+    <EmptyState
+      icon={CloudAlert}
+      title={t('state.failed')}
+      message={sentenceFor(error)}
+      action={onRetry && { label: t('retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const Centre = styled.View`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  padding: 40px 24px;
+`;
+
+const Halo = styled.View`
+  margin-bottom: 6px;
+  padding: 18px;
+  border-radius: 33px;
+  background-color: ${({ theme }) => theme.tones.primary.fill};
+`;
+
+const Action = styled(Button)`
+  margin-top: 8px;
+  padding: 6px 20px;
+`;

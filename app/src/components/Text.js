@@ -1,0 +1,21 @@
+import styled from 'styled-components/native';
+
+/** A text style whose `tone` names a colour of the theme. */
+function textStyle(font, size, lineHeight, defaultTone = 'text') {
+  return styled.Text.withConfig({ shouldForwardProp: (prop) => prop !== 'tone' && prop !== 'centred' })`
+    font-family: ${({ theme }) => theme.fonts[font]};
+    font-size: ${size}px;
+    line-height: ${lineHeight}px;
+    color: ${({ theme, tone = defaultTone }) => theme.colors[tone]};
+    ${({ centred }) => centred && 'text-align: center;'}
+  `;
+}
+
+export const Title = textStyle('heavy', 25, 31);
+export const Heading = textStyle('bold', 18, 24);
+export const Strong = textStyle('bold', 16, 22);
+export const Body = textStyle('regular', 16, 23);
+export const Label = textStyle('bold', 14, 20);
+export const Subline = textStyle('regular', 14, 20, 'primary');
+export const Caption = textStyle('regular', 13, 18, 'quiet');
+export const Byline = textStyle('italic', 13, 18, 'primary');

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { ScrollBody } from '../ScrollBody';
+import { Form } from './Form';
+import { useForm } from './useForm';
+import { mayLeave, useLeaveGuard } from './useLeaveGuard';
+
+function SubmitButtons({ form, submitLabel, secondary, disabledReason }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        variant="filled"
+        label={submitLabel ?? t('save')}
+        busy={form.busyWith === 'save'}
+        disabledReason={disabledReason}
+        onPress={() => form.submit()}
+      />
+      {secondary && (
+        <Button
+          variant="text"
+          compact
+          label={secondary.label}
+          busy={form.busyWith === secondary.intent}
+          disabledReason={disabledReason}
+          onPress={() => form.submit(secondary.intent)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A whole screen that is a form. Takes useForm's options; `secondary` ({label, intent}) adds a second way to save. */
+export function FormScreen({ title, subtitle, actions, header, children, ...options }) {
+  const form = useForm(options);
+  useLeaveGuard(form);
+  return (
+    <Screen title={title} subtitle={subtitle} actions={actions} header={header} hideUnsent footer={<SubmitButtons form={form} {...options} />}>
+      <ScrollBody ref={form.scrollRef}>
+        <Form form={form}>{children}</Form>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function OpenFormSheet({ title, onClose, onSaved, children, ...options }) {
+  const form = useForm({
+    ...options,
+    onSaved(result, details) {
+      if (details.intent === 'save') onClose();
+      onSaved?.(result, details);
+    },
+  });
+  useLeaveGuard(form);
+  const close = async () => (await mayLeave(form)) && onClose();
+  return (
+    <BottomSheet title={title} onClose={close} scrollRef={form.scrollRef} footer={<SubmitButtons form={form} {...options} />}>
+      <Form form={form}>{children}</Form>
+    </BottomSheet>
+  );
+}
+
+/** A short form in a bottom sheet. It starts afresh each time that it opens, and closes itself once saved. */
+export const FormSheet = ({ visible = true, ...rest }) => (visible ? <OpenFormSheet {...rest} /> : null);

@@ -1,0 +1,67 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTheme } from 'styled-components/native';
+import { SyncStatusContext } from '../components';
+import { useOnline } from '../hooks/useOnline';
+import { useSession } from '../hooks/useSession';
+import { linkingFor, resolveLink } from './links';
+import { RootStack } from './Navigators';
+import { routesFor } from './routes';
+
+// The page's title stays the app's name, which keeps students' names out of the browser's history.
+const FIXED_TITLE = { enabled: false };
+
+function SyncStatus({ isSignedIn, children }) {
+  const online = useOnline();
+  const status = useMemo(() => ({ offline: isSignedIn && !online }), [isSignedIn, online]);
+  return <SyncStatusContext value={status}>{children}</SyncStatusContext>;
+}
+
+/** One container for each account, so that nothing of one session's screens outlives it. */
+function SessionNavigation({ session, initialState, onHeld }) {
+  const { dark, colors } = useTheme();
+  const navigation = useNavigationContainerRef();
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, primary: colors.primary, background: colors.header } };
+  }, [dark, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linkingFor(session, onHeld)}
+      initialState={initialState}
+      documentTitle={FIXED_TITLE}
+      // Lets a pushed screen open a tab by its name alone, as it would any other screen.
+      navigationInChildEnabled>
+      <SyncStatus isSignedIn={Boolean(session.user)}>
+        <RootStack user={session.user} />
+      </SyncStatus>
+    </NavigationContainer>
+  );
+}
+
+function ReadyNavigation({ session }) {
+  const { user } = session;
+  const heldLink = useRef(null);
+  const hasOpened = useRef(false);
+
+  useEffect(() => {
+    hasOpened.current = true;
+    if (user) heldLink.current = null;
+  }, [user]);
+
+  // Only the first container follows the address that opened the app. Later ones start afresh, or at the link held for sign-in.
+  const afresh = user && heldLink.current ? resolveLink(heldLink.current, session).state : { routes: [{ name: routesFor(user).start }] };
+  const hold = (path) => {
+    heldLink.current = path;
+  };
+
+  return <SessionNavigation key={user?.id} session={session} initialState={hasOpened.current ? afresh : undefined} onHeld={hold} />;
+}
+
+export function Navigation() {
+  const session = useSession();
+  return session.ready ? <ReadyNavigation session={session} /> : null;
+}

@@ -1,0 +1,104 @@
+import { ROLES } from '@admissions/rules';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import {
+  Banner,
+  Body,
+  Caption,
+  Card,
+  Chip,
+  Fill,
+  Heading,
+  Icon,
+  Inline,
+  Screen,
+  ScrollBody,
+  SectionHeading,
+  Stack,
+  Subline,
+  Title,
+} from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { wordFor } from '../../locales/words';
+
+const ICONS = { counsellor: GraduationCap, institution: Landmark, admin: ShieldCheck };
+const ENDINGS = { signed_out: 'chooser.signed_out', deactivated: 'signIn.inactive' };
+
+function PortalTile({ portal, isLastUsed, onPress }) {
+  const { t } = useTranslation('access');
+  return (
+    <Card onPress={onPress}>
+      <TileLine gap={14}>
+        <Emblem>
+          <Icon icon={ICONS[portal]} tone="onHeader" size={26} />
+        </Emblem>
+        <Fill gap={2}>
+          <Inline wrap>
+            <Heading>{wordFor('role', portal)}</Heading>
+            {isLastUsed && <Chip tone="primary" label={t('chooser.lastUsed')} />}
+          </Inline>
+          <Subline tone="quiet">{t(`chooser.${portal}`)}</Subline>
+        </Fill>
+        <Icon icon={ChevronRight} tone="quiet" size={20} />
+      </TileLine>
+    </Card>
+  );
+}
+
+export function PortalChooserScreen({ navigation }) {
+  const { t } = useTranslation('access');
+  const { portal: remembered, endedBy, choosePortal } = useSession();
+
+  function enter(portal) {
+    choosePortal(portal);
+    navigation.navigate('SignIn');
+  }
+
+  return (
+    <Screen header={<Brand />}>
+      <ScrollBody>
+        {Boolean(endedBy) && <Banner tone="warning" message={t(ENDINGS[endedBy])} />}
+        <SectionHeading title={t('chooser.heading')} />
+        {ROLES.map((portal) => (
+          <PortalTile key={portal} portal={portal} isLastUsed={portal === remembered} onPress={() => enter(portal)} />
+        ))}
+        <Fill />
+        <Caption centred>{t('chooser.accountsAreIssued')}</Caption>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function Brand() {
+  const { t } = useTranslation('access');
+  return (
+    <Stack gap={4} style={BRAND_SPACING}>
+      <Icon icon={GraduationCap} tone="onHeader" size={52} />
+      <Name role="heading" tone="onHeader" maxFontSizeMultiplier={1.3}>
+        {t('common:appName')}
+      </Name>
+      <Body tone="onHeader">{t('chooser.subtitle')}</Body>
+    </Stack>
+  );
+}
+
+const BRAND_SPACING = { paddingBottom: 18 };
+
+const Name = styled(Title)`
+  font-size: 34px;
+  line-height: 42px;
+`;
+
+const TileLine = styled(Inline)`
+  min-height: 72px;
+`;
+
+const Emblem = styled.View`
+  padding: 13px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  background-color: ${({ theme }) => theme.colors.header};
+`;

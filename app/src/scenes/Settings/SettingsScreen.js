@@ -1,0 +1,22 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { Button, Caption, Card, Heading, Screen, ScrollBody, Subline } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { wordFor } from '../../locales/words';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  const { user, signOut } = useSession();
+  return (
+    <Screen title={t('title')}>
+      <ScrollBody gap={16}>
+        <Card>
+          <Heading>{user.full_name}</Heading>
+          <Subline>{`${wordFor('role', user.role)} · ${user.org_name}`}</Subline>
+          <Caption>{user.email}</Caption>
+        </Card>
+        <Button icon={LogOut} label={t('signOut')} onPress={signOut} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+const shared = {
+  fonts: { regular: 'Montserrat-Medium', italic: 'Montserrat-MediumItalic', bold: 'Montserrat-Bold', heavy: 'Montserrat-ExtraBold' },
+  radius: { card: 16, field: 12 },
+  /** The side margin of every screen. */
+  gutter: 16,
+  /** The smallest side of anything that can be tapped. */
+  target: 44,
+  /** Content stops growing here on tablets and desktops. */
+  maxWidth: 760,
+};
+
+export const lightTheme = {
+  ...shared,
+  dark: false,
+  colors: {
+    header: '#007a6d',
+    onHeader: '#ffffff',
+    track: '#0d5b54',
+    thumb: '#ffffff',
+    onThumb: '#0d5b54',
+    primary: '#007a6d',
+    onPrimary: '#ffffff',
+    sheet: '#ffffff',
+    card: '#f4f5f8',
+    text: '#16211f',
+    quiet: '#56625f',
+    line: '#dfe3e6',
+    border: '#87928f',
+    accent: '#ae1d20',
+    onAccent: '#ffffff',
+    danger: '#ae1d20',
+    warning: '#8a5300',
+    scrim: 'rgba(9, 20, 18, 0.55)',
+    toast: '#16211f',
+    onToast: '#ffffff',
+    toastAction: '#5fd4c4',
+  },
+  tones: {
+    neutral: { fill: '#e4e7eb', ink: '#3d4846' },
+    primary: { fill: '#d7efeb', ink: '#0d5b54' },
+    info: { fill: '#dfeafb', ink: '#1b4c93' },
+    success: { fill: '#dcf1d9', ink: '#1f5f22' },
+    warning: { fill: '#fdeed0', ink: '#8a5300' },
+    danger: { fill: '#fbe3e3', ink: '#ae1d20' },
+  },
+};
+
+export const darkTheme = {
+  ...shared,
+  dark: true,
+  colors: {
+    header: '#0d5b54',
+    onHeader: '#ffffff',
+    track: '#083d38',
+    thumb: '#ffffff',
+    onThumb: '#0d5b54',
+    primary: '#5fd4c4',
+    onPrimary: '#06302b',
+    sheet: '#121817',
+    card: '#1e2726',
+    text: '#eef3f2',
+    quiet: '#a5b3b0',
+    line: '#2f3b39',
+    border: '#6b7a77',
+    accent: '#c9373a',
+    onAccent: '#ffffff',
+    danger: '#ff9a9c',
+    warning: '#f5c26b',
+    scrim: 'rgba(0, 0, 0, 0.7)',
+    toast: '#eef3f2',
+    onToast: '#16211f',
+    toastAction: '#0d5b54',
+  },
+  tones: {
+    neutral: { fill: '#313c3a', ink: '#d3dcda' },
+    primary: { fill: '#12403b', ink: '#8be6d9' },
+    info: { fill: '#1b3252', ink: '#aecbf7' },
+    success: { fill: '#1e3d20', ink: '#a9e0a4' },
+    warning: { fill: '#43310f', ink: '#f5c26b' },
+    danger: { fill: '#4b1f20', ink: '#ffb3b4' },
+  },
+};
