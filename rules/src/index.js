@@ -1,1 +1,15 @@
-export {};
+export * from './attention.js';
+export * from './checklist.js';
+export * from './moves.js';
+export * from './permissions.js';
+export * from './phone.js';
+export * from './schemas/access.js';
+export * from './schemas/casework.js';
+export * from './schemas/fields.js';
+export * from './schemas/leads.js';
+export * from './score.js';
+export * from './search.js';
+export * from './tasks.js';
+export * from './text.js';
+export * from './time.js';
+export * from './vocabulary.js';
