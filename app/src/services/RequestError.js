@@ -27,5 +27,5 @@ export class RequestError extends Error {
   }
 }
 
-/** An error that the app raises itself: `offline`, `cancelled`, `signed_out`, `too_large` or `not_stored`. */
+/** An error that the app raises itself, such as `offline`. */
 export const localError = (code) => new RequestError({ status: 0, code, message: i18next.t(`unsent:errors.${code}`) });

@@ -1,14 +1,21 @@
+import { openCaseload } from './caseload/caseload';
+import { createSync } from './caseload/sync';
 import { request } from './http';
+import { createLiveUpdates } from './live/liveUpdates';
+import { createPushService } from './live/PushService';
 import { online } from './network';
+import { changesSince } from './outbox/changes';
+import { openOutbox } from './outbox/outbox';
 import { createSavedReads } from './queries';
+import { openRecentItems } from './recentItems';
 import { localError } from './RequestError';
 import { openVault } from './storage/vault';
 
 /** Everything that belongs to one signed-in account. Once closed, it sends and stores nothing more. */
-export async function openAccount({ token, savedData }, { onSessionEnded }) {
-  const vault = await openVault(savedData.name, savedData.key);
+export async function openAccount({ token, user, savedData }, { currentUser, recheckUser, onSessionEnded }) {
   let closed = false;
 
+  /** Runs `send` with this account's token, and ends the session if the server says it is over. */
   async function authorised(send) {
     if (closed) throw localError('signed_out');
     if (!online.get()) throw localError('offline');
@@ -22,12 +29,45 @@ export async function openAccount({ token, savedData }, { onSessionEnded }) {
     }
   }
 
+  const send = (options) => authorised(() => request({ ...options, token }));
+  const keepsCaseload = () => currentUser()?.role === 'counsellor';
+  const announceChange = () => live.refreshAll();
+
+  const vault = await openVault(savedData.name, savedData.key);
+  const savedReads = createSavedReads(vault);
+  const [recent, outbox] = await Promise.all([
+    openRecentItems(vault),
+    openOutbox({ userId: user.id, request: send, onSent: (change) => caseload.saveSent(change), onChanged: announceChange }),
+  ]);
+  const caseload = openCaseload({
+    vault,
+    isKept: () => !closed && keepsCaseload(),
+    ownsTask: (task) => task.assignee_id === user.id,
+    sentSince: (asOf) => changesSince(asOf, outbox.sent.get()),
+    onDropped: (ids) => savedReads.forget((text) => ids.some((id) => text.includes(id))),
+  });
+  const push = createPushService({ token, request: send });
+  const live = createLiveUpdates({ push, outbox, recheckUser, keepsCaseload, sync: createSync({ caseload, request: send, keepsCaseload }) });
+
   return {
-    request: (options) => authorised(() => request({ ...options, token })),
-    savedReads: createSavedReads(vault),
+    authorised,
+    request: send,
+    recheckUser,
+    announceChange,
+    keepsCaseload,
+    caseload,
+    outbox,
+    recent,
+    savedReads,
+    push,
+    start() {
+      live.start();
+      savedReads.forgetOld().catch(() => {});
+    },
     async close() {
       closed = true;
-      await vault.close();
+      live.stop();
+      await Promise.all([outbox.close(), vault.close()]);
     },
   };
 }

@@ -7,7 +7,7 @@ const TIMEOUT_MS = 15_000;
 
 const client = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, validateStatus: null });
 
-export const withoutBlanks = (params = {}) => Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
+export const withoutBlanks = (params) => Object.fromEntries(Object.entries(params ?? {}).filter(([, value]) => value != null && value !== ''));
 export const addressOf = (path, params) => client.getUri({ url: path, params: withoutBlanks(params) });
 export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 

@@ -1,9 +1,10 @@
 import { openAccount } from './account';
+import { clearTemporaryFiles } from './device/files';
 import { request } from './http';
 import { newEncryptionKey, newId } from './ids';
-import { online, watchNetwork } from './network';
+import { watchNetwork } from './network';
 import { createObservable } from './observable';
-import { queryClient, refreshScreens } from './queries';
+import { queryClient } from './queries';
 import { sessionSecrets } from './storage/keystore';
 import { preferences } from './storage/preferences';
 import { deleteVaults } from './storage/vault';
@@ -14,7 +15,7 @@ const SAVED_DATA = 'saved-';
 export const session = createObservable({ ready: false, portal: preferences.get('portal'), user: null, account: null, endedBy: null });
 
 const update = (changes) => session.set({ ...session.get(), ...changes });
-const cleanUps = new Set();
+const cleanUps = new Set([clearTemporaryFiles]);
 let credentials = null;
 let turn = Promise.resolve();
 
@@ -26,9 +27,14 @@ function inTurn(step) {
 }
 
 async function open(stored) {
-  const account = await openAccount(stored, { onSessionEnded: (code) => inTurn(() => close(account, code)) });
+  const account = await openAccount(stored, {
+    currentUser: () => session.get().user,
+    recheckUser: refreshUser,
+    onSessionEnded: (code) => inTurn(() => close(account, code)),
+  });
   credentials = stored;
   update({ ready: true, user: stored.user, account, endedBy: null });
+  account.start();
 }
 
 async function close(account, endedBy) {
@@ -52,10 +58,10 @@ async function restore() {
 
 /** Reopens the saved session with no request, and returns the function that stops all background work. */
 export function startSession() {
-  const stops = [watchNetwork(), online.subscribe((isOnline) => isOnline && refreshScreens())];
+  const stopWatchingNetwork = watchNetwork();
   inTurn(restore).then(refreshUser);
   return () => {
-    stops.forEach((stop) => stop());
+    stopWatchingNetwork();
     return inTurn(() => {
       credentials = null;
       return session.get().account?.close();
@@ -81,8 +87,10 @@ export async function signIn({ email, password, portal = session.get().portal })
   return data.user;
 }
 
-export function signOut() {
+/** Unsent work stays for the account's next sign-in, unless `discardUnsent` is set. */
+export async function signOut({ discardUnsent = false } = {}) {
   const { account } = session.get();
+  if (discardUnsent) await account?.outbox.discardAll();
   // Poor signal must not keep anyone signed in. A token that the server never hears about lapses there unused.
   if (credentials) request({ method: 'POST', path: '/auth/logout', token: credentials.token }).catch(() => {});
   return inTurn(() => close(account, null));
@@ -94,6 +102,8 @@ export function onSignOut(cleanUp) {
   return () => cleanUps.delete(cleanUp);
 }
 
+const reachOf = ({ role, org_id, permissions }) => JSON.stringify([role, org_id, permissions]);
+
 /** Picks up a changed name, role or permission. A failure leaves the user as last known. */
 export async function refreshUser() {
   const { account } = session.get();
@@ -101,8 +111,12 @@ export async function refreshUser() {
   if (!answer) return;
   await inTurn(async () => {
     if (account !== session.get().account || !credentials || JSON.stringify(answer.data) === JSON.stringify(credentials.user)) return;
+    const reachChanged = reachOf(answer.data) !== reachOf(credentials.user);
     credentials = { ...credentials, user: answer.data };
     update({ user: answer.data });
     await sessionSecrets.set('session', JSON.stringify(credentials));
-  });
+    if (!reachChanged) return;
+    await account.savedReads.forget(() => true);
+    account.announceChange();
+  }).catch((error) => console.warn('The user record was not saved.', error.message));
 }

@@ -31,7 +31,7 @@ export async function openVault(name, encryptionKey) {
       return turn;
     },
     /** Only a browser has other writers: its other tabs. */
-    onOutsideWrite: () => () => {},
+    onOutsideWrite() {},
     close() {
       store = null;
     },

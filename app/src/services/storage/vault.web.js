@@ -43,7 +43,7 @@ export async function openVault(name, encryptionKey) {
     const sealed = await Promise.all(changes.map(async ([key, value]) => [key, value === undefined ? undefined : await cipher.seal(value)]));
     const { store, done } = database.transaction(TABLE, 'readwrite', { durability: 'strict' });
     await Promise.all([...sealed.map(([key, value]) => (value ? store.put(value, key) : store.delete(key))), done]);
-    if (!closed) otherTabs.postMessage('written');
+    if (!closed) otherTabs.postMessage(changes.map(([key]) => key));
   }
 
   return {
@@ -66,8 +66,7 @@ export async function openVault(name, encryptionKey) {
     },
     exclusive: (lock, work) => navigator.locks.request(`${name}.${lock}`, work),
     onOutsideWrite(listener) {
-      otherTabs.addEventListener('message', listener);
-      return () => otherTabs.removeEventListener('message', listener);
+      otherTabs.onmessage = ({ data: keys }) => listener(keys);
     },
     close() {
       closed = true;

@@ -1,0 +1,62 @@
+import { useCallback, useMemo, useState } from 'react';
+import { rescored } from '../services/caseload/views';
+import { recordsOf, withFileChanges, withNewest } from '../services/outbox/changes';
+import { useAccount, useChanges, useIsUnsent } from './reading/useAccount';
+import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData, useSavedFile } from './reading/useSavedData';
+import { pagingOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
+
+const NO_ITEMS = [];
+const OLDER_PAGE = 200;
+/** Long enough for the parts of one screen to share a request. */
+const FRESH_MS = 2000;
+
+function useFile(id, queryOptions) {
+  const { caseload } = useAccount().account;
+  const { kept } = useSavedData();
+  const savedFile = useSavedFile(id);
+  const now = useNow();
+
+  function onAnswer({ data, asOf }) {
+    if (data?.id !== id) caseload.dropLeads([id]);
+    if (data) caseload.saveFiles([data], asOf);
+  }
+
+  const read = useServerRecord(id && `/leads/${id}`, null, { enabled: !useIsUnsent(id), persist: !kept, onAnswer, ...queryOptions });
+  const fromSaved = (usePrefersSaved(read) || savedFile?.revision > read.data?.revision) && Boolean(savedFile);
+  const known = fromSaved ? savedFile : read.data;
+  const changes = useChanges(fromSaved ? undefined : (read.asOf ?? 0));
+
+  const data = useMemo(() => {
+    const created = recordsOf('lead', changes).find((lead) => lead.id === id);
+    const file = created?.pending ? created : (known ?? created);
+    if (!file || read.gone) return undefined;
+    return withFileChanges(fromSaved ? rescored(file, now) : file, changes, id);
+  }, [known, changes, id, read.gone, fromSaved, now]);
+
+  return { data, ...statusOf(read, Boolean(data), savedFile === undefined) };
+}
+
+export const useLeadFile = (id) => useFile(id, { staleTime: FRESH_MS, ...TIME_SENSITIVE });
+
+/** Starts from the page inside the file. Scrolling reads the list from its top, so that nothing added since can leave a gap. */
+function useFileList(id, name, { path, params, timeField }) {
+  const { data: file, ...status } = useFile(id, { refetchOnMount: false });
+  const [scrolledId, setScrolledId] = useState(null);
+  const scrolled = Boolean(file?.next_cursors[name]) && scrolledId === id;
+  const older = useServerList(path, { ...params, lead_id: file?.id, limit: OLDER_PAGE }, { enabled: scrolled });
+  const newest = file?.[name] ?? NO_ITEMS;
+  const hasOlder = scrolled && older.answered;
+
+  const items = useMemo(() => (hasOlder ? withNewest(older.items, newest, timeField) : newest), [hasOlder, older.items, newest, timeField]);
+  const startScrolling = useCallback(() => setScrolledId(id), [id]);
+  const paging = hasOlder ? pagingOf(older) : { hasMore: Boolean(file?.next_cursors[name]), loadingMore: older.waiting, loadMore: startScrolling };
+
+  return { items, ...status, ...paging };
+}
+
+/** Newest first. */
+export const useLeadNotes = (id) => useFileList(id, 'notes', { path: '/notes', timeField: 'created_at' });
+
+/** Newest first. */
+export const useConversation = (id) =>
+  useFileList(id, 'conversation', { path: '/conversation-entries', params: { order: 'newest' }, timeField: 'at' });

@@ -1,0 +1,47 @@
+import { useEffect, useMemo, useState } from 'react';
+import { findLeads, suggestionsFrom, withNewLeads } from '../services/caseload/views';
+import { recordsOf } from '../services/outbox/changes';
+import { useChanges } from './reading/useAccount';
+import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
+import { pagingOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
+
+const TYPING_PAUSE_MS = 200;
+
+function useAfterPause(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text && settled;
+}
+
+/** Saved leads answer each keystroke at once; the server is asked when typing pauses. */
+export function useLeadList(givenFilters = {}) {
+  const filtersText = JSON.stringify(givenFilters);
+  const filters = useMemo(() => JSON.parse(filtersText), [filtersText]);
+  const { saved, kept, synced, loading } = useSavedData();
+  const now = useNow();
+  const q = useAfterPause(filters.q);
+  const answer = useServerList('/leads', { ...filters, q }, { persist: !kept, ...TIME_SENSITIVE });
+  const read = { ...answer, stale: answer.stale || q !== filters.q };
+  const searchSaved = usePrefersSaved(read) && kept && (synced || Boolean(read.failure));
+  const newerRows = read.answered && !read.stale && read.asOf > saved.sync.asOf ? read.items : undefined;
+
+  const found = useMemo(() => searchSaved && findLeads(saved.leads, filters, now, newerRows), [searchSaved, saved.leads, filters, now, newerRows]);
+  // Lost leads are not saved, so finding nothing is believed only when the server cannot be asked.
+  const fromSaved = Boolean(found) && (found.length > 0 || (synced && Boolean(read.failure)));
+  const rows = fromSaved ? found : read.items;
+  const changes = useChanges(fromSaved ? undefined : (read.asOf ?? 0));
+  const items = useMemo(() => withNewLeads(rows, changes, filters), [rows, changes, filters]);
+
+  return { items, ...statusOf(read, fromSaved || read.answered || items.length > 0, loading), ...pagingOf(read, fromSaved) };
+}
+
+/** The values in use for each field that suggests them. Always an object of arrays. */
+export function useLeadSuggestions() {
+  const { data } = useServerRecord('/leads/suggestions');
+  const { leads } = useSavedData().saved;
+  const changes = useChanges();
+  return useMemo(() => suggestionsFrom(data, [...leads.values(), ...recordsOf('lead', changes)]), [data, leads, changes]);
+}

@@ -1,0 +1,126 @@
+import { leadKeys } from '@admissions/rules';
+import { createObservable } from '../observable';
+import { withFileChanges, withTaskChanges } from '../outbox/changes';
+
+const NEVER_SYNCED = { asOf: 0, tasksRevision: null };
+
+/** What lists and search need of a file, so that they never have to open one. */
+function rowOf({ applications, tasks, notes, conversation, documents, snapshot, education, counts, next_cursors, ...lead }) {
+  return { ...lead, ...leadKeys(lead), record_ids: [...applications, ...tasks].map(({ id }) => id) };
+}
+
+function changed(map, changes) {
+  const next = new Map(map);
+  changes.forEach(([id, value]) => (value === undefined ? next.delete(id) : next.set(id, value)));
+  return next;
+}
+
+const under = (prefix, changes) => changes.map(([id, value]) => [prefix + id, value]);
+
+/**
+ * A counsellor's saved leads and tasks. Rows and tasks are held in memory; a file is read from disk when it is opened.
+ * `sentSince(asOf)` gives her own writes that an answer asked for at `asOf` may have missed.
+ */
+export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) {
+  const state = createObservable({ loaded: false, sync: NEVER_SYNCED, leads: new Map(), tasks: new Map(), files: new Map(), attention: [] });
+  const update = (changes) => state.set({ ...state.get(), ...changes });
+
+  async function load() {
+    const byId = (entries) => new Map(entries.map(([, record]) => [record.id, record]));
+    const [leads, tasks, sync = NEVER_SYNCED, attention = []] = await Promise.all([
+      vault.entries('lead:').then(byId),
+      vault.entries('task:').then(byId),
+      vault.get('sync'),
+      vault.get('attention'),
+    ]);
+    update({ leads, tasks, sync, attention });
+  }
+
+  // The server has all of this, so a store that cannot be read starts empty and is filled again.
+  let turn = load()
+    .catch(() => {})
+    .then(() => update({ loaded: true }));
+
+  /** Changes take turns. One that the disk cannot take is left out, and the next sync brings it again. */
+  function inTurn(step) {
+    return (...input) => {
+      turn = turn.then(() => step(...input)).catch((error) => console.warn('Saved data was not updated.', error.message));
+      return turn;
+    };
+  }
+
+  const whenKept = (step) => inTurn((...input) => isKept() && step(...input));
+
+  /** Takes [id, file] pairs. An undefined file drops its lead. */
+  async function putFiles(given) {
+    const files = given.filter(([id, file]) => file || state.get().leads.has(id));
+    if (!files.length) return;
+    const rows = files.map(([id, file]) => [id, file && rowOf(file)]);
+    await vault.write([...under('file:', files), ...under('lead:', rows)]);
+    const { leads, files: opened } = state.get();
+    update({
+      leads: changed(leads, rows),
+      files: changed(
+        opened,
+        files.filter(([id]) => opened.has(id))
+      ),
+    });
+    const dropped = files.filter(([, file]) => !file).map(([id]) => id);
+    if (dropped.length) await onDropped(dropped);
+  }
+
+  /** Any change that does not come from a sync voids the revision, so that the next sync checks it. */
+  async function putTasks(tasks, tasksRevision = null) {
+    const { tasks: saved, sync } = state.get();
+    const different = tasks.filter(([id, task]) => JSON.stringify(task) !== JSON.stringify(saved.get(id)));
+    if (!different.length && !tasksRevision) return;
+    await vault.write([...under('task:', different), ['sync', { ...sync, tasksRevision }]]);
+    update({ tasks: different.length ? changed(saved, different) : saved, sync: { ...sync, tasksRevision } });
+  }
+
+  const asEntries = (tasks) => tasks.map((task) => [task.id, ownsTask(task) ? task : undefined]);
+  const tasksWhere = (test) => [...state.get().tasks.values()].filter(test).map(({ id }) => [id, undefined]);
+  const dropLeads = (ids) => putFiles(ids.map((id) => [id, undefined]));
+
+  return {
+    state,
+    settled: () => turn,
+    /** Brings a file into `state.files`, as null if none is saved. */
+    openFile: inTurn(async (id) => {
+      if (state.get().files.has(id)) return;
+      const file = await vault.get(`file:${id}`).catch(() => null);
+      update({ files: changed(state.get().files, [[id, file ?? null]]) });
+    }),
+    saveFiles: whenKept((files, asOf) =>
+      putFiles(files.map((file) => [file.id, file.status === 'lost' ? undefined : withFileChanges(file, sentSince(asOf))]))
+    ),
+    dropLeads: inTurn(dropLeads),
+    dropAll: inTurn(async () => {
+      await dropLeads([...state.get().leads.keys()]);
+      await putTasks(tasksWhere(() => true));
+    }),
+    dropTasks: inTurn((test) => putTasks(tasksWhere(test))),
+    saveTasks: whenKept((tasks, asOf) => putTasks(asEntries(withTaskChanges(tasks, sentSince(asOf))))),
+    replaceTasks: whenKept((tasks, asOf, revision) => {
+      const current = withTaskChanges(tasks, sentSince(asOf));
+      return putTasks([...new Map([...tasksWhere(() => true), ...asEntries(current)])], current === tasks ? revision : null);
+    }),
+    saveAttention: whenKept(async (attention) => {
+      await vault.write([['attention', attention]]);
+      update({ attention });
+    }),
+    markSynced: inTurn(async (asOf) => {
+      const sync = { ...state.get().sync, asOf };
+      await vault.write([['sync', sync]]);
+      update({ sync });
+    }),
+    /** Keeps a write that has just left the queue, in case the signal goes before the next sync. */
+    saveSent: whenKept(async (change) => {
+      const { kind, record } = change;
+      if (kind === 'lead') return putFiles([[record.id, record]]);
+      if (kind === 'task' || kind === 'completion') await putTasks(asEntries([record]));
+      const file = record.lead_id && (await vault.get(`file:${record.lead_id}`));
+      if (file) await putFiles([[file.id, withFileChanges(file, [change])]]);
+    }),
+  };
+}

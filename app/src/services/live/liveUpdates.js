@@ -1,0 +1,70 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { online } from '../network';
+import { refreshScreens } from '../queries';
+import { leadOfRead } from '../reads';
+import { createThrottle } from './throttle';
+
+const REST_MS = { counsellor: 500, other: 3000, sync: 3000 };
+const RECHECK_USER_MS = 60_000;
+const ROUTINE_SYNC_MS = 5 * 60_000;
+
+/** Keeps open screens, the saved caseload and the user record current while an account is signed in. */
+export function createLiveUpdates({ push, sync, outbox, recheckUser, keepsCaseload }) {
+  const changedLeads = new Set();
+  const syncs = createThrottle(sync, () => REST_MS.sync);
+  // An admin hears of every lead in the organisation, so their screens rest longer between refreshes.
+  const refreshes = createThrottle(refreshChanged, () => (keepsCaseload() ? REST_MS.counsellor : REST_MS.other));
+  let stops = [];
+
+  function refreshChanged() {
+    refreshScreens((query) => !leadOfRead(query) || changedLeads.has(leadOfRead(query)));
+    changedLeads.clear();
+  }
+
+  function refreshAll() {
+    refreshScreens();
+    syncs.request();
+  }
+
+  function catchUp() {
+    recheckUser();
+    outbox.flush();
+    refreshAll();
+  }
+
+  function onMessage({ type, lead_id }) {
+    if (type === 'gap') return catchUp();
+    changedLeads.add(lead_id);
+    refreshes.request();
+    syncs.request();
+  }
+
+  function every(ms, action) {
+    const timer = setInterval(() => focusManager.isFocused() && action(), ms);
+    return () => clearInterval(timer);
+  }
+
+  return {
+    refreshAll,
+    start() {
+      const appState = AppState.addEventListener('change', (state) => {
+        focusManager.setFocused(state === 'active');
+        if (state === 'active') catchUp();
+      });
+      stops = [
+        () => appState.remove(),
+        push.onMessage(onMessage),
+        online.subscribe((isOnline) => isOnline && catchUp()),
+        every(RECHECK_USER_MS, recheckUser),
+        every(ROUTINE_SYNC_MS, syncs.request),
+      ];
+      push.register();
+      outbox.flush();
+      syncs.request();
+    },
+    stop() {
+      [...stops, syncs.stop, refreshes.stop, push.unregister].forEach((stop) => stop());
+    },
+  };
+}
