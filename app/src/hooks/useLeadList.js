@@ -3,7 +3,7 @@ import { findLeads, suggestionsFrom, withNewLeads } from '../services/caseload/v
 import { recordsOf } from '../services/outbox/changes';
 import { useChanges } from './reading/useAccount';
 import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
-import { pagingOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
+import { listStatusOf, useServerList, useServerRecord } from './reading/useServerRead';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -35,7 +35,7 @@ export function useLeadList(givenFilters = {}) {
   const changes = useChanges(fromSaved ? undefined : (read.asOf ?? 0));
   const items = useMemo(() => withNewLeads(rows, changes, filters), [rows, changes, filters]);
 
-  return { items, ...statusOf(read, fromSaved || read.answered || items.length > 0, loading), ...pagingOf(read, fromSaved) };
+  return { items, ...listStatusOf(read, fromSaved, read.answered || items.length > 0, loading) };
 }
 
 /** The values in use for each field that suggests them. Always an object of arrays. */

@@ -4,7 +4,7 @@ import { deviceTimeZone } from '../services/device/timeZone';
 import { compareTasks, recordsOf, withTaskChanges } from '../services/outbox/changes';
 import { useAccount, useChanges, useIsUnsent } from './reading/useAccount';
 import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData, useSavedFile, useSavedFileHolding } from './reading/useSavedData';
-import { pagingOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
+import { listStatusOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
 
 const NO_TASKS = [];
 
@@ -44,8 +44,8 @@ export function useTaskList(filters = {}) {
     return { items: group ? groups[group] : tasks.sort(compareTasks), counts: countGroups(groups) };
   }, [source, listed, serverCounts, changes, group, belongs, now]);
 
-  const hasContent = Boolean(source) || (read.answered && !read.stale) || items.length > 0;
-  return { items, counts, ...statusOf(read, hasContent, loading || file === undefined || read.stale), ...pagingOf(read, Boolean(source)) };
+  const hasContent = (read.answered && !read.stale) || items.length > 0;
+  return { items, counts, ...listStatusOf(read, Boolean(source), hasContent, loading || file === undefined || read.stale) };
 }
 
 export function useTask(id) {

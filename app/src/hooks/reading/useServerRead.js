@@ -37,6 +37,7 @@ function useReadState(query, answer) {
     asOf: answer?.asOf,
     gone,
     failure: query.error,
+    moreFailed: query.isFetchNextPageError,
     waiting: isEnabled && query.isPending,
     stale: query.isPlaceholderData,
     refreshing,
@@ -76,11 +77,14 @@ export function useServerList(path, params, options = {}) {
 
 /** The part of a read that screens see. A failed refresh is no error while there is something to show. */
 export function statusOf(read, hasContent, stillLooking = false) {
-  const error = read.gone ?? (hasContent || stillLooking ? null : read.failure);
+  const error = read.gone ?? ((hasContent || stillLooking) && !read.moreFailed ? null : read.failure);
   return { error, loading: !error && !hasContent && (read.waiting || stillLooking), refreshing: read.refreshing, refresh: read.refresh };
 }
 
-/** Saved data is whole, so it has no further pages. */
-export function pagingOf({ hasMore, loadingMore, loadMore }, fromSaved = false) {
-  return { hasMore: hasMore && !fromSaved, loadingMore, loadMore };
+export const pagingOf = ({ hasMore, loadingMore, loadMore }) => ({ hasMore, loadingMore, loadMore });
+
+/** For a list that may come from saved data, which is whole and so has no further pages. */
+export function listStatusOf(read, fromSaved, hasContent, stillLooking) {
+  const shown = fromSaved ? { ...read, hasMore: false, moreFailed: false } : read;
+  return { ...statusOf(shown, fromSaved || hasContent, stillLooking), ...pagingOf(shown) };
 }
