@@ -87,14 +87,22 @@ export async function signIn({ email, password, portal = session.get().portal })
   return data.user;
 }
 
-/** Unsent work stays for the account's next sign-in, unless `discardUnsent` is set. */
-export async function signOut({ discardUnsent = false } = {}) {
+/** Unsent work stays for the account's next sign-in. */
+export function signOut() {
   const { account } = session.get();
-  if (discardUnsent) await account?.outbox.discardAll();
   // Poor signal must not keep anyone signed in. A token that the server never hears about lapses there unused.
   if (credentials) request({ method: 'POST', path: '/auth/logout', token: credentials.token }).catch(() => {});
   return inTurn(() => close(account, null));
 }
+
+/** One turn from start to end: the server drops the socket as it deletes, and that must not close the queue before it is emptied. */
+export const deleteAccount = () =>
+  inTurn(async () => {
+    const { account } = session.get();
+    await account.request({ method: 'DELETE', path: '/me' });
+    await account.outbox.discardAll();
+    await close(account, null);
+  });
 
 /** Runs `cleanUp` whenever a session ends, for whatever reason. Returns the function that cancels this. */
 export function onSignOut(cleanUp) {
