@@ -11,6 +11,7 @@ const COMPILED = [
   '@expo',
   '@notifee',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {

@@ -2,3 +2,4 @@
 export { accessScreens } from './access';
 export { adminScreens } from './admin';
 export { settingsScreens } from './settings';
+export { unsentScreens } from './unsent';
