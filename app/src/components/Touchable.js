@@ -19,7 +19,7 @@ export function Touchable({ role = 'button', label, disabled, disabledReason, in
       aria-disabled={isOff}
       accessibilityHint={disabledReason || undefined}
       disabled={disabled || undefined}
-      onPress={disabledReason ? () => showToast(disabledReason) : () => onPress?.()}
+      onPress={disabledReason ? () => showToast(disabledReason) : () => void onPress?.()}
       style={({ pressed }) => [style, pressed && PRESSED, isOff && DIMMED]}
       {...rest}
     />
