@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { SyncStatusContext } from '../components';
 import { useOnline } from '../hooks/useOnline';
 import { useSession } from '../hooks/useSession';
+import { useUnsent } from '../hooks/useUnsent';
 import { linkingFor, resolveLink } from './links';
 import { RootStack } from './Navigators';
 import { routesFor } from './routes';
@@ -11,9 +12,13 @@ import { routesFor } from './routes';
 // The page's title stays the app's name, which keeps students' names out of the browser's history.
 const FIXED_TITLE = { enabled: false };
 
-function SyncStatus({ isSignedIn, children }) {
+function SyncStatus({ isSignedIn, navigation, children }) {
   const online = useOnline();
-  const status = useMemo(() => ({ offline: isSignedIn && !online }), [isSignedIn, online]);
+  const { waiting, refused } = useUnsent();
+  const status = useMemo(
+    () => (isSignedIn ? { offline: !online, waiting, refused, onOpenUnsent: () => navigation.navigate('Unsent') } : {}),
+    [isSignedIn, online, waiting, refused, navigation]
+  );
   return <SyncStatusContext value={status}>{children}</SyncStatusContext>;
 }
 
@@ -35,7 +40,7 @@ function SessionNavigation({ session, initialState, onHeld }) {
       documentTitle={FIXED_TITLE}
       // Lets a pushed screen open a tab by its name alone, as it would any other screen.
       navigationInChildEnabled>
-      <SyncStatus isSignedIn={Boolean(session.user)}>
+      <SyncStatus isSignedIn={Boolean(session.user)} navigation={navigation}>
         <RootStack user={session.user} />
       </SyncStatus>
     </NavigationContainer>

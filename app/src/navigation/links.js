@@ -14,9 +14,10 @@ function configFor(user) {
 function parse(path, user) {
   try {
     return getStateFromPath(path, configFor(user));
-  } catch {
-    // A broken percent-escape throws, and such a link names no screen.
-    return undefined;
+  } catch (error) {
+    // A link with a broken percent-escape names no screen.
+    if (error instanceof URIError) return undefined;
+    throw error;
   }
 }
 

@@ -1,8 +1,7 @@
 import { resolveLink } from '../../src/navigation/links';
 
-jest.mock('../../src/navigation/screens/index', () => ({
-  __esModule: true,
-  screens: [
+jest.mock('../../src/navigation/screens/index', () => {
+  const screens = [
     { name: 'PortalChooser', path: 'portals', allow: 'signed_out' },
     { name: 'SignIn', path: 'sign-in', allow: 'signed_out' },
     { name: 'SetPassword', path: 'set-password', allow: 'anyone' },
@@ -11,8 +10,9 @@ jest.mock('../../src/navigation/screens/index', () => ({
     { name: 'Application', path: 'applications/:id', allow: 'read_cases' },
     { name: 'Settings', path: 'settings', allow: 'signed_in' },
     { name: 'More', path: 'more', allow: (user) => user.role === 'admin' },
-  ],
-}));
+  ];
+  return Object.defineProperty({ screens }, '__esModule', { value: true });
+});
 
 const as = (role, ...permissions) => ({ user: { role, permissions } });
 const outline = ({ routes }) => routes.map(({ name, state }) => (state ? `${name}/${outline(state)}` : name)).join(' > ');
