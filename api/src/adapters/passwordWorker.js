@@ -1,0 +1,12 @@
+import bcrypt from 'bcryptjs';
+
+const COST = 11;
+
+export const hash = ({ password }) => bcrypt.hashSync(password, COST);
+
+/** Without a stored hash it does the same work and says no, so that timing does not show which accounts exist. */
+export function verify({ password, storedHash }) {
+  if (storedHash) return bcrypt.compareSync(password, storedHash) && !bcrypt.truncates(password);
+  hash({ password });
+  return false;
+}

@@ -1,0 +1,28 @@
+import { applicationRoutes } from './applications.js';
+import { authRoutes } from './auth.js';
+import { conversationRoutes } from './conversation.js';
+import { healthRoutes } from './health.js';
+import { homeRoutes } from './home.js';
+import { institutionRoutes } from './institutions.js';
+import { leadRoutes } from './leads.js';
+import { meRoutes } from './me.js';
+import { noteRoutes } from './notes.js';
+import { notificationRoutes } from './notifications.js';
+import { requirementRoutes } from './requirements.js';
+import { taskRoutes } from './tasks.js';
+
+/** Every route of the API. A fixed path must come before a path with an id that would also match it. */
+export const routes = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...meRoutes,
+  ...homeRoutes,
+  ...leadRoutes,
+  ...applicationRoutes,
+  ...requirementRoutes,
+  ...taskRoutes,
+  ...noteRoutes,
+  ...conversationRoutes,
+  ...notificationRoutes,
+  ...institutionRoutes,
+];

@@ -1,0 +1,38 @@
+import { rows, sql } from '../../db/query.js';
+import { Application, Institution, RemovedRecord } from '../../models/index.js';
+import { notAvailable, removed } from '../../refusal.js';
+import { findLead, refuseMissing, resolveLead } from '../leads/find.js';
+import { notify } from '../notifications.js';
+import { covers, institutionScope } from '../visibility.js';
+
+async function refuseMissingCase(user, id) {
+  if (user.role !== 'institution') return refuseMissing(user, id);
+  const institution = await Institution.findByPk((await RemovedRecord.findByPk(id))?.institution_id);
+  throw institution && covers(institutionScope(user), institution) ? removed() : notAvailable();
+}
+
+async function leadOfCase(user, application, institution, options) {
+  if (user.role !== 'institution') return findLead(user, application.lead_id, options);
+  if (!covers(institutionScope(user), institution)) throw notAvailable();
+  const lead = await resolveLead(application.lead_id, options);
+  if (!lead || lead.deleted_at) throw removed();
+  return lead;
+}
+
+/** An application with its lead and institution, for the agency or for the institution that follows it. With `lock`, the lead is held. */
+export async function findCase(user, id, { lock = false } = {}) {
+  const read = async () => (await Application.findByPk(id)) ?? refuseMissingCase(user, id);
+  const found = await read();
+  const institution = await Institution.findByPk(found.institution_id);
+  const lead = await leadOfCase(user, found, institution, { lock });
+  return { application: lock ? await read() : found, lead, institution };
+}
+
+export const lockCase = (user, id) => findCase(user, id, { lock: true });
+
+/** Tells the counsellor and the institution's users. `title` is a function of the student's name. */
+export async function notifyCase(actor, { application, lead, institution }, kind, title) {
+  const followers = await rows(sql`select id from users where org_id = ${institution.org_id} and role = 'institution'`);
+  const userIds = [lead.owner_id, ...followers.map(({ id }) => id)];
+  await notify(actor, userIds, { kind, title, record_type: 'application', record_id: application.id, lead });
+}

@@ -1,0 +1,18 @@
+import { needingAttention } from './casework/attention.js';
+import { countTasks, listTasks } from './casework/taskList.js';
+import { listLeads } from './leads/list.js';
+
+const PRIORITY_LEADS = 10;
+const MOST_ROWS = 50;
+
+export async function readHome(user, tz) {
+  const tasksIn = async (group) => (await listTasks(user, { group, tz, limit: MOST_ROWS })).data;
+  const attention = await needingAttention(user, tz);
+  return {
+    today: await tasksIn('today'),
+    overdue: await tasksIn('overdue'),
+    priority: (await listLeads(user, { priority: true, limit: PRIORITY_LEADS })).data,
+    attention: attention.slice(0, MOST_ROWS),
+    counts: { ...(await countTasks(user, { tz }, ['today', 'overdue'])), attention: attention.length },
+  };
+}

@@ -1,0 +1,64 @@
+import { CLOSED_STATUSES, fullName, KEYED_FILTERS, leadSort, matchKey, PRIORITY_SCORE, searchTerms } from '#rules';
+import { ordering, page } from '../../db/paging.js';
+import { allOf, asArray, firstRow, iso, join, PREPARED, raw, sql } from '../../db/query.js';
+import { leadScope, visibleLeads } from '../visibility.js';
+
+export const LEAD_ROW = `l.id, l.org_id, l.owner_id, (select full_name from users where id = l.owner_id) as owner_name, l.first_name, l.last_name,
+  l.email, l.phone, l.second_phone, l.city, l.state, l.region, l.country_interest, l.level, l.intake, l.source, l.status, l.engagement_score,
+  ${iso('l.last_activity_at')}, ${iso('l.created_at')}`;
+
+export const STUDENT_NAME = "concat_ws(' ', l.first_name, l.last_name)";
+
+const ID = ['l.id', 'uuid'];
+const ACTIVE_AT = ['l.active_at', 'timestamptz', (lead) => lead.last_activity_at ?? lead.created_at];
+const ORDERS = {
+  activity: ordering('desc', ACTIVE_AT, ID),
+  score: ordering('desc', ['l.engagement_score', 'integer'], ACTIVE_AT, ID),
+  name: ordering('asc', ['l.name_key', 'text', (lead) => matchKey(fullName(lead))], ID),
+  created: ordering('desc', ['l.created_at', 'timestamptz'], ID),
+};
+
+export const IS_OPEN = raw(`l.status not in (${CLOSED_STATUSES.map((status) => `'${status}'`).join(', ')})`);
+
+/** One condition for each term of a search, on SQL text that holds a lead's search text. */
+export const searchConditions = (q, text = 'l.search_text') => searchTerms(q).map((term) => sql`${raw(text)} like ${`%${term}%`}`);
+
+/** What the filters ask of a lead. Lists, counts and exports share it, so that they agree. It does not check visibility. */
+export function filterConditions(filters) {
+  return allOf(
+    filters.status && sql`l.status = ${filters.status}`,
+    filters.owner && sql`l.owner_id = ${filters.owner}`,
+    filters.org_id && sql`l.org_id = ${filters.org_id}`,
+    filters.created_since && sql`l.created_at >= ${filters.created_since}`,
+    (filters.priority || filters.open) && IS_OPEN,
+    filters.priority && raw(`l.engagement_score >= ${PRIORITY_SCORE}`),
+    filters.needs_owner && sql`l.owner_id in (select id from users where status <> 'active' or role <> 'counsellor')`,
+    filters.no_region && sql`l.region_key is null`,
+    ...KEYED_FILTERS.map((field) => filters[field] && sql`${raw(`l.${field}_key`)} = ${matchKey(filters[field])}`),
+    ...searchConditions(filters.q)
+  );
+}
+
+/** One caseload is small whatever the filters, so one plan serves it. Wider scopes need a plan for their values. */
+export const planFor = (user) => (leadScope(user)?.owner_id ? PREPARED : undefined);
+
+export function listLeads(user, { limit, cursor, ...filters }) {
+  const where = allOf(visibleLeads(user), filterConditions(filters));
+  return page({ select: raw(`select ${LEAD_ROW} from leads l`), where, order: ORDERS[leadSort(filters)] }, { limit, cursor }, planFor(user));
+}
+
+const SUGGESTED = [...KEYED_FILTERS, 'intake', 'country_interest'];
+const MOST_SUGGESTIONS = 200;
+
+/** The values in use among the leads that the account sees, commonest first, one spelling of each. */
+export async function suggestValues(user) {
+  const valuesOf = (field) =>
+    sql`${asArray(sql`select ${raw(field)} as value from leads l where ${visibleLeads(user)} and ${raw(field)} is not null
+      group by 1 order by count(*) desc, 1 limit ${MOST_SUGGESTIONS}`)} as ${raw(field)}`;
+  const found = await firstRow(sql`select ${join(SUGGESTED.map(valuesOf))}`);
+  const oneSpellingEach = (items) => {
+    const seen = new Set();
+    return items.map(({ value }) => value).filter((value) => !seen.has(matchKey(value)) && seen.add(matchKey(value)));
+  };
+  return Object.fromEntries(SUGGESTED.map((field) => [field, oneSpellingEach(found[field])]));
+}

@@ -1,0 +1,18 @@
+import { firstRow, sql } from '../../db/query.js';
+import { forbidden, invalid } from '../../refusal.js';
+import { covers, leadScope } from '../visibility.js';
+
+/**
+ * The active counsellor who is to own new leads, with their organisation's phone country. A counsellor is the owner by default.
+ * The lock keeps the account from being deactivated until the leads are theirs.
+ */
+export async function chooseOwner(user, ownerId, field = 'owner_id') {
+  const id = ownerId ?? (user.role === 'counsellor' ? user.id : null);
+  if (user.role === 'counsellor' && id !== user.id) throw forbidden('Only an administrator can give a lead to someone else.');
+  const owner =
+    id &&
+    (await firstRow(sql`select u.id as owner_id, u.org_id, o.default_country from users u join organisations o on o.id = u.org_id
+      where u.id = ${id} and u.role = 'counsellor' and u.status = 'active' for share of u`));
+  if (!owner || !covers(leadScope(user), owner)) throw invalid({ [field]: 'Choose an active counsellor.' });
+  return owner;
+}

@@ -1,0 +1,16 @@
+import { dropSpentAttempts } from '../adapters/rateLimits.js';
+import { dropExpiredLinks } from '../domain/access/links.js';
+import { dropIdleSessions } from '../domain/access/sessions.js';
+import { raiseDueReminders } from '../domain/casework/reminders.js';
+import { rescoreLapsedLeads } from '../domain/leads/scoring.js';
+
+const HOUR = 3600;
+
+/** Each job is a sweep of whatever is due by the clock, so a turn that is missed or cut short is made up by the next. */
+export const jobs = [
+  { name: 'lapsed-scores', everySeconds: 15, beforeServing: true, run: rescoreLapsedLeads },
+  { name: 'reminders', everySeconds: 5, run: raiseDueReminders },
+  { name: 'idle-sessions', everySeconds: HOUR, run: dropIdleSessions },
+  { name: 'expired-links', everySeconds: HOUR, run: dropExpiredLinks },
+  { name: 'spent-attempts', everySeconds: HOUR, run: dropSpentAttempts },
+];

@@ -1,0 +1,26 @@
+import { ConnectionError } from 'sequelize';
+import { LIMITS } from '#rules';
+import { logFailure } from '../log.js';
+import { idTaken, invalid, notAvailable, Refusal } from '../refusal.js';
+
+const UNIQUE_VIOLATION = '23505';
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error instanceof URIError) return notAvailable();
+  if (error.type === 'entity.too.large') return new Refusal('too_large', `A request may hold at most ${LIMITS.jsonBytes / 1024} KB.`);
+  if (error.expose && error.status < 500) return invalid({ body: 'Send the request as JSON in UTF-8.' });
+  if (error instanceof ConnectionError) return new Refusal('unavailable', 'The server cannot reach its database. Try again shortly.');
+  const cause = error.original ?? error;
+  return cause.code === UNIQUE_VIOLATION && cause.constraint?.endsWith('_pkey') ? idTaken() : null;
+}
+
+export const refuseUnknownRoute = (_request, _response, next) => next(notAvailable());
+
+export function answerFailure(error, request, response, _next) {
+  const refusal = asRefusal(error);
+  if (!refusal) logFailure(`${request.method} ${request.route?.path ?? 'request'}`, error);
+  if (response.headersSent) return response.destroy();
+  if (!refusal) return response.status(500).json({ ok: false, code: 'server_error', error: 'Something went wrong on the server. Try again.' });
+  response.status(refusal.status).json({ ok: false, code: refusal.code, error: refusal.message, ...refusal.extra });
+}

@@ -1,0 +1,30 @@
+import express from 'express';
+import { z } from 'zod';
+import { isTimeZone, LIMITS, optional, recordId } from '#rules';
+import { notAvailable, parseOrRefuse } from '../refusal.js';
+
+const id = recordId();
+
+export const readJson = express.json({ limit: LIMITS.jsonBytes });
+
+/** The fields that every create and every edit take besides their own. */
+export const createFields = { id: optional(recordId()) };
+export const editFields = { was: z.record(z.string(), z.unknown(), 'Send the earlier values as an object.').optional() };
+
+/** For fields that an edit must refuse rather than pass over, lest the sender believe that they changed. */
+export const unchangeable = (...fields) =>
+  Object.fromEntries(fields.map((field) => [field, z.never('An edit cannot change this field.').optional()]));
+
+const BAD_ZONE = 'Name a time zone, like Asia/Kolkata.';
+export const zoneField = { tz: z.string(BAD_ZONE).refine(isTimeZone, BAD_ZONE).default('UTC') };
+
+/** Checks the path, the query and the body against a route's schemas. What a schema does not name never reaches the route. */
+export const checkInput = (route) => (request, _response, next) => {
+  if (request.params.id !== undefined && !id.safeParse(request.params.id).success) throw notAvailable();
+  request.input = {
+    id: request.params.id?.toLowerCase(),
+    query: route.query && parseOrRefuse(route.query, request.query),
+    body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+  };
+  next();
+};

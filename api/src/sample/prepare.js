@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { hashPassword } from '../adapters/passwords.js';
+import { firstRow, rows, sql } from '../db/query.js';
+import { inTransaction } from '../db/transaction.js';
+import { Organisation, User } from '../models/index.js';
+import { createSampleAccounts, SAMPLE_ACCOUNTS, sampleEmail } from './accounts.js';
+import { createSampleCaseload } from './caseload.js';
+
+export const isSampleDatabase = async () => Boolean(await firstRow(sql`select true from workspace_facts where name = 'sample'`));
+
+/** Fills an empty database and marks it as a sample. Gives the password that the sample accounts now have. */
+export async function prepareSample(password) {
+  password ||= randomBytes(9).toString('base64url');
+  const password_hash = await hashPassword(password);
+  await inTransaction(async () => {
+    await rows(sql`select pg_advisory_xact_lock(hashtext('sample'))`);
+    if (!(await isSampleDatabase())) {
+      if (await Organisation.count())
+        throw new Error('This database holds real data, so --sample will not touch it. Use another DATA_DIR or DATABASE_URL.');
+      await createSampleCaseload(await createSampleAccounts());
+      await rows(sql`insert into workspace_facts (name, value) values ('sample', 'true')`);
+    }
+    await User.update({ password_hash }, { where: { email: Object.keys(SAMPLE_ACCOUNTS).map(sampleEmail) } });
+  });
+  return password;
+}
+
+export function describeSample(password) {
+  const active = Object.entries(SAMPLE_ACCOUNTS).filter(([, account]) => !account.status);
+  const lines = active.map(([name, { role }]) => `  ${sampleEmail(name).padEnd(26)}${role} portal`);
+  return ['Sample sign-ins (all the people are invented):', ...lines, `Password: ${password}`].join('\n');
+}

@@ -1,0 +1,10 @@
+import { coreAccess } from './core.js';
+
+/**
+ * For each route: [who may call it, how to prepare a call that would succeed, options].
+ * A call is { id, query, body, token }; `body` may be FormData. It is prepared anew after each write that succeeds.
+ * Options: `own` prepares it for each caller; `once` is for public routes, where a session makes no difference.
+ */
+export const ACCESS_TABLE = {
+  ...coreAccess,
+};
