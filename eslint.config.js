@@ -48,7 +48,14 @@ export default [
       parserOptions: { ecmaFeatures: { jsx: true } },
       globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' },
     },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'lucide-react-native', message: "Import each icon from 'lucide-react-native/icons/NAME', or Metro bundles them all." },
+      ],
+    },
   },
   { files: ['app/test/**', 'app/__mocks__/**', 'app/**/*.test.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

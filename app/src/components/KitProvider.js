@@ -1,23 +1,18 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import styled, { ThemeProvider } from 'styled-components/native';
 import { darkTheme, lightTheme } from '../theme/index';
-import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
 
-/** Everything that the kit's parts expect above them. */
+/** The theme, safe areas, gestures and toasts that the kit's parts expect above them. */
 export function KitProvider({ children }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <ThemeProvider theme={theme}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
-        <ActionSheetProvider>
-          <Root>{children}</Root>
-        </ActionSheetProvider>
-        <DialogHost />
+        <Root>{children}</Root>
         <ToastHost />
       </SafeAreaProvider>
     </ThemeProvider>

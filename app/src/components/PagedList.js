@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { DISC_CLEARANCE } from './AddDisc';
-import { Banner } from './Banner';
+import { Button } from './Button';
 import { Stack } from './Layout';
 import { EmptyState, ErrorState, isWithheld, LoadingState } from './States';
 import { useRefreshControl } from './useRefreshControl';
@@ -23,9 +23,8 @@ export function PagedList({ query = {}, items = query.items ?? [], renderItem, h
   const rows = isWithheld(error) ? [] : items;
 
   const placeholder = (error && <ErrorState error={error} onRetry={refresh} />) || (loading ? <LoadingState /> : <EmptyState {...empty} />);
-  const moreFailed = error && hasMore && rows.length > 0 && (
-    <Banner tone="warning" message={t('state.moreFailed')} action={{ label: t('retry'), onPress: loadMore }} />
-  );
+  // Scrolling loads the next page. The button is for when that failed, and for screen readers.
+  const more = hasMore && rows.length > 0 && <Button variant="text" compact label={t('state.loadMore')} busy={loadingMore} onPress={loadMore} />;
 
   return (
     <FlashList
@@ -34,7 +33,7 @@ export function PagedList({ query = {}, items = query.items ?? [], renderItem, h
       renderItem={({ item, index }) => <Cell $gap={gap}>{renderItem(item, index)}</Cell>}
       ListHeaderComponent={header ? <Header gap={gap}>{header}</Header> : null}
       ListEmptyComponent={placeholder}
-      ListFooterComponent={loadingMore ? <LoadingState /> : moreFailed || null}
+      ListFooterComponent={more || null}
       onEndReached={() => hasMore && !loadingMore && loadMore()}
       onEndReachedThreshold={1.5}
       refreshControl={useRefreshControl(refresh)}

@@ -18,6 +18,7 @@ export { Icon } from './Icon';
 export { Input, InputBox } from './Input';
 export { KitProvider } from './KitProvider';
 export { Divider, Fill, Inline, Stack } from './Layout';
+export { OverlayProvider } from './OverlayProvider';
 export { PagedList } from './PagedList';
 export { ReadValue } from './ReadValue';
 export { QueryState, RecordFrame } from './RecordFrame';

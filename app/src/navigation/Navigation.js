@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTheme } from 'styled-components/native';
-import { SyncStatusContext } from '../components';
+import { OverlayProvider, SyncStatusContext } from '../components';
 import { useOnline } from '../hooks/useOnline';
 import { useSession } from '../hooks/useSession';
 import { useUnsent } from '../hooks/useUnsent';
@@ -41,7 +41,9 @@ function SessionNavigation({ session, initialState, onHeld }) {
       // Lets a pushed screen open a tab by its name alone, as it would any other screen.
       navigationInChildEnabled>
       <SyncStatus isSignedIn={Boolean(session.user)} navigation={navigation}>
-        <RootStack user={session.user} />
+        <OverlayProvider>
+          <RootStack user={session.user} />
+        </OverlayProvider>
       </SyncStatus>
     </NavigationContainer>
   );

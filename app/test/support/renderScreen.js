@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
-import { KitProvider } from '../../src/components';
+import { KitProvider, OverlayProvider } from '../../src/components';
 
 // The stack's transitions and the toast run on timers, which would fire between a test's steps.
 jest.useFakeTimers();
@@ -15,11 +15,13 @@ export async function renderScreen(Subject) {
   await render(
     <KitProvider>
       <NavigationContainer ref={navigation} initialState={{ routes: [{ name: 'Start' }, { name: 'Subject' }] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-          <Stack.Screen name="Start" component={Blank} />
-          <Stack.Screen name="Subject" component={Subject} />
-          <Stack.Screen name="Next" component={Blank} />
-        </Stack.Navigator>
+        <OverlayProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            <Stack.Screen name="Start" component={Blank} />
+            <Stack.Screen name="Subject" component={Subject} />
+            <Stack.Screen name="Next" component={Blank} />
+          </Stack.Navigator>
+        </OverlayProvider>
       </NavigationContainer>
     </KitProvider>
   );

@@ -7,7 +7,7 @@ import { useWrite } from '../../hooks/useWrite';
 /** Opened from the one-time link of an invitation or a reset. */
 export function SetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation('access');
-  const { user } = useSession();
+  const { user, choosePortal } = useSession();
   const { write } = useWrite();
 
   const form = useForm({
@@ -15,9 +15,11 @@ export function SetPasswordScreen({ navigation, route }) {
     schema: setPasswordSchema,
     toInput: (values) => ({ ...values, token: route.params?.token }),
     onSubmit: (request) => write('POST', '/auth/password', request),
-    onSaved() {
+    onSaved({ role }) {
       showToast(t('setPassword.done'));
-      navigation.popToTop();
+      if (user) return navigation.popToTop();
+      choosePortal(role);
+      navigation.reset({ routes: [{ name: 'PortalChooser' }, { name: 'SignIn' }] });
     },
   });
 
