@@ -2,6 +2,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import { checkBundle } from './native/bundles.js';
 import { checkAutolinking, checkCodegen } from './native/linking.js';
+import { applyPatches } from './native/patches.js';
 import { inOutput } from './native/paths.js';
 import { checkProjects } from './native/projects.js';
 
@@ -9,6 +10,7 @@ rmSync(inOutput(), { recursive: true, force: true });
 mkdirSync(inOutput(), { recursive: true });
 
 console.log(checkProjects());
+console.log(applyPatches());
 console.log(await checkAutolinking());
 console.log(await checkCodegen());
 console.log(await checkBundle('ios'));
