@@ -1,10 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { OverlayProvider, SyncStatusContext } from '../components';
 import { useOnline } from '../hooks/useOnline';
 import { useSession } from '../hooks/useSession';
 import { useUnsent } from '../hooks/useUnsent';
+import { Alerts } from './Alerts';
 import { linkingFor, resolveLink } from './links';
 import { RootStack } from './Navigators';
 import { routesFor } from './routes';
@@ -26,6 +27,7 @@ function SyncStatus({ isSignedIn, navigation, children }) {
 function SessionNavigation({ session, initialState, onHeld }) {
   const { dark, colors } = useTheme();
   const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, primary: colors.primary, background: colors.header } };
@@ -37,6 +39,7 @@ function SessionNavigation({ session, initialState, onHeld }) {
       theme={theme}
       linking={linkingFor(session, onHeld)}
       initialState={initialState}
+      onReady={() => setReady(true)}
       documentTitle={FIXED_TITLE}
       // Lets a pushed screen open a tab by its name alone, as it would any other screen.
       navigationInChildEnabled>
@@ -45,6 +48,7 @@ function SessionNavigation({ session, initialState, onHeld }) {
           <RootStack user={session.user} />
         </OverlayProvider>
       </SyncStatus>
+      {isReady && session.user && <Alerts session={session} />}
     </NavigationContainer>
   );
 }

@@ -1,0 +1,18 @@
+import { showAlert } from '../device/alerts';
+import { createObservable } from '../observable';
+
+/** The alerts that the system would not show, newest first. They stay on screen until opened or dismissed. */
+export const banners = createObservable([]);
+
+export function keepBanners(shouldStay) {
+  const staying = banners.get().filter(shouldStay);
+  if (staying.length < banners.get().length) banners.set(staying);
+}
+
+export const dismissBanner = (id) => keepBanners((alert) => alert.id !== id);
+
+/** Alerts the person now: through the system if it lets us, else with a banner in the app. */
+export async function raiseAlert(alert) {
+  const shown = await showAlert(alert).catch(() => false);
+  if (!shown) banners.set([alert, ...banners.get().filter(({ id }) => id !== alert.id)]);
+}
