@@ -11,7 +11,7 @@ test('a release build takes an HTTPS address as people type it', () => {
   expect(apiUrlOf(' https://cases.example.org/ ', { release: true })).toBe('https://cases.example.org');
 });
 
-test.each(['http://cases.example.org', 'http://localhost:3000', 'cases.example.org', 'https://', '', undefined])(
+test.each(['http://cases.example.org', 'http://localhost:4000', 'cases.example.org', 'https://', '', undefined])(
   'a release build refuses %p',
   (address) => {
     expect(() => apiUrlOf(address, { release: true })).toThrow(/only to an HTTPS server.*API_URL/);
@@ -19,6 +19,6 @@ test.each(['http://cases.example.org', 'http://localhost:3000', 'cases.example.o
 );
 
 test('a development build may use plain HTTP, and falls back to the local server', () => {
-  expect(apiUrlOf('http://192.168.1.4:3000', { release: false })).toBe('http://192.168.1.4:3000');
-  expect(apiUrlOf(undefined, { release: false })).toBe('http://localhost:3000');
+  expect(apiUrlOf('http://192.168.1.4:4000', { release: false })).toBe('http://192.168.1.4:4000');
+  expect(apiUrlOf(undefined, { release: false })).toBe('http://localhost:4000');
 });

@@ -1,6 +1,6 @@
 import Config from 'react-native-config';
 
-const DEVELOPMENT_SERVER = 'http://localhost:3000';
+const DEVELOPMENT_SERVER = 'http://localhost:4000';
 
 function readApiUrl() {
   const address = (Config.API_URL ?? '').trim().replace(/\/+$/, '');
