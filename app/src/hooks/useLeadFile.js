@@ -18,7 +18,7 @@ function useFile(id, queryOptions) {
 
   function onAnswer({ data, asOf }) {
     if (data?.id !== id) caseload.dropLeads([id]);
-    if (data) caseload.saveFiles([data], asOf);
+    if (data) caseload.saveOpenedFile(data, asOf);
   }
 
   const read = useServerRecord(id && `/leads/${id}`, null, { enabled: !useIsUnsent(id), persist: !kept, onAnswer, ...queryOptions });
@@ -47,7 +47,10 @@ function useFileList(id, name, { path, params, timeField }) {
   const newest = file?.[name] ?? NO_ITEMS;
   const hasOlder = scrolled && older.answered;
 
-  const items = useMemo(() => (hasOlder ? withNewest(older.items, newest, timeField) : newest), [hasOlder, older.items, newest, timeField]);
+  const items = useMemo(
+    () => (hasOlder ? withNewest(older.items, [...newest].reverse(), timeField) : newest),
+    [hasOlder, older.items, newest, timeField]
+  );
   const startScrolling = useCallback(() => setScrolledId(id), [id]);
   const paging = hasOlder ? pagingOf(older) : { hasMore: Boolean(file?.next_cursors[name]), loadingMore: older.waiting, loadMore: startScrolling };
 

@@ -9,9 +9,9 @@ import { listStatusOf, statusOf, useServerList, useServerRecord } from './readin
 const NO_TASKS = [];
 
 /** One student's tasks, else those of the chosen assignee, else a counsellor's own. */
-function useTaskScope({ lead_id, assignee_id }) {
+function useTaskScope({ lead_id, assignee: chosen }) {
   const { user } = useAccount();
-  const assignee = assignee_id ?? (user.role === 'counsellor' && !lead_id ? user.id : null);
+  const assignee = chosen ?? (user.role === 'counsellor' && !lead_id ? user.id : null);
   return useCallback((task) => (!lead_id || task.lead_id === lead_id) && (!assignee || task.assignee_id === assignee), [lead_id, assignee]);
 }
 

@@ -45,6 +45,8 @@ export function sameSubject([, path, params], [, otherPath, otherParams]) {
 }
 
 /** The one lead that a read is about, if it is about only one. */
-export function leadOfRead({ queryKey: [, path, params] }) {
-  return params.lead_id ?? path?.match(/^\/leads\/([0-9a-f-]{36})/)?.[1];
+export function leadOfRead({ queryKey: [, path, params], state }) {
+  const [, asked, rest] = path?.match(/^\/leads\/([0-9a-f-]{36})(.*)/) ?? [];
+  // A merged-away id answers with its survivor, and the survivor is the one that changes.
+  return params.lead_id ?? (asked && !rest ? (state.data?.data?.id ?? asked) : asked);
 }

@@ -16,7 +16,7 @@ function keepAnswer({ caseload }, { method, path }, data, asOf) {
     caseload.dropTasks((task) => task.lead_id === id);
   } else if (resource === 'leads' && data?.revision !== undefined && data.notes) {
     queryClient.setQueryData(readKey('record', `/leads/${data.id}`), { data, asOf });
-    caseload.saveFiles([data], asOf);
+    caseload.saveOpenedFile(data, asOf);
   } else if (resource === 'tasks' && id && !action) {
     if (method === 'DELETE') caseload.dropTasks((task) => task.id === id);
     else caseload.saveTasks([data], asOf);

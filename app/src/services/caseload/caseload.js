@@ -80,6 +80,8 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
 
   const asEntries = (tasks) => tasks.map((task) => [task.id, ownsTask(task) ? task : undefined]);
   const tasksWhere = (test) => [...state.get().tasks.values()].filter(test).map(({ id }) => [id, undefined]);
+  const saveFiles = (files, asOf) =>
+    putFiles(files.map((file) => [file.id, file.status === 'lost' ? undefined : withFileChanges(file, sentSince(asOf))]));
   const dropLeads = (ids) => putFiles(ids.map((id) => [id, undefined]));
 
   return {
@@ -91,9 +93,13 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
       const file = await vault.get(`file:${id}`).catch(() => null);
       update({ files: changed(state.get().files, [[id, file ?? null]]) });
     }),
-    saveFiles: whenKept((files, asOf) =>
-      putFiles(files.map((file) => [file.id, file.status === 'lost' ? undefined : withFileChanges(file, sentSince(asOf))]))
-    ),
+    saveFiles: whenKept(saveFiles),
+    /** A screen's copy holds only the newest notes and entries. It never replaces a fuller one, and asks the next sync for one. */
+    saveOpenedFile: whenKept((file, asOf) => {
+      const abridged = Object.values(file.next_cursors).some(Boolean);
+      if (abridged && state.get().leads.get(file.id)?.revision === file.revision) return;
+      return saveFiles([{ ...file, abridged }], asOf);
+    }),
     dropLeads: inTurn(dropLeads),
     dropAll: inTurn(async () => {
       await dropLeads([...state.get().leads.keys()]);

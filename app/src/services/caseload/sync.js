@@ -26,7 +26,7 @@ export function createSync({ caseload, request, keepsCaseload }) {
     }
 
     const { leads } = caseload.state.get();
-    const outdated = manifest.leads.filter(({ id, revision }) => leads.get(id)?.revision !== revision).map(({ id }) => id);
+    const outdated = manifest.leads.filter(({ id, revision }) => leads.get(id)?.revision !== revision || leads.get(id).abridged).map(({ id }) => id);
     while (outdated.length) {
       await caseload.saveFiles(...(await fetchNow('/sync/files', { ids: outdated.splice(0, batchSize).join(',') })));
     }

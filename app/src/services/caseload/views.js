@@ -87,11 +87,12 @@ export function adjustedCounts(counts, listed, changes, { belongs, now }) {
 /** Home, from saved data alone. */
 export function savedHome({ leads, tasks, attention }, changes, { belongs, now }) {
   const { today, overdue } = groupTasks(withTaskChanges([...tasks.values()], changes, belongs), now);
+  const atRisk = attention.filter(({ lead_id }) => leads.has(lead_id));
   return {
     today,
     overdue,
-    counts: countGroups({ today, overdue }),
+    counts: countGroups({ today, overdue, attention: atRisk }),
     priority: findLeads(leads, { priority: true }, now).slice(0, PRIORITY_LEADS),
-    attention: attention.filter(({ lead_id }) => leads.has(lead_id)),
+    attention: atRisk,
   };
 }

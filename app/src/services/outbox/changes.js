@@ -18,7 +18,7 @@ export const isTaskChange = ({ kind }) => kind === 'task' || kind === 'completio
 /** One record for each id, the last given. */
 export const uniqueById = (records) => [...new Map(records.map((record) => [record.id, record])).values()];
 
-/** Adds records to a list that is newest first. */
+/** Adds records, given oldest first, to a list that is newest first. */
 export function withNewest(records, added, timeField) {
   if (!added.length) return records;
   return uniqueById([...[...added].reverse(), ...records, ...added]).sort((a, b) => millis(b[timeField]) - millis(a[timeField]));
