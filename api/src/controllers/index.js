@@ -9,6 +9,7 @@ import { meRoutes } from './me.js';
 import { noteRoutes } from './notes.js';
 import { notificationRoutes } from './notifications.js';
 import { requirementRoutes } from './requirements.js';
+import { syncRoutes } from './sync.js';
 import { taskRoutes } from './tasks.js';
 
 /** Every route of the API. A fixed path must come before a path with an id that would also match it. */
@@ -25,4 +26,5 @@ export const routes = [
   ...conversationRoutes,
   ...notificationRoutes,
   ...institutionRoutes,
+  ...syncRoutes,
 ];

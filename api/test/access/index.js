@@ -1,4 +1,5 @@
 import { coreAccess } from './core.js';
+import { syncAccess } from './sync.js';
 
 /**
  * For each route: [who may call it, how to prepare a call that would succeed, options].
@@ -7,4 +8,5 @@ import { coreAccess } from './core.js';
  */
 export const ACCESS_TABLE = {
   ...coreAccess,
+  ...syncAccess,
 };
