@@ -1,4 +1,5 @@
 import { resolveLink } from '../../src/navigation/links';
+import { routesFor } from '../../src/navigation/routes';
 
 jest.mock('../../src/navigation/screens/index', () => {
   const screens = [
@@ -37,6 +38,15 @@ test.each([
   const { state, held } = resolveLink(link, session);
   expect(outline(state)).toBe(expected);
   expect(held).toBeUndefined();
+});
+
+test.each([
+  [as('counsellor'), ['Leads', 'Settings']],
+  [as('institution'), ['Settings']],
+  [as('admin'), ['More']],
+  [as('admin', 'view_leads'), ['Leads', 'More']],
+])('%j has the tabs of its portal that it may open', ({ user }, names) => {
+  expect(routesFor(user).tabs.map((tab) => tab.name)).toEqual(names);
 });
 
 test('a link followed while signed out is held, and opens with its params after sign-in', () => {
