@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { test } from 'node:test';
+import { io } from 'socket.io-client';
+import { User } from '../src/models/index.js';
+import { addApplication, addLead, addNote } from './support/records.js';
+import { sampleSuite } from './support/suite.js';
+
+const as = sampleSuite();
+
+function open(t, token) {
+  const socket = io(as.workspace.url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+  t.after(() => socket.close());
+  return socket;
+}
+
+async function listen(t, { token }) {
+  const socket = open(t, token);
+  const heard = [];
+  socket.onAny((...event) => heard.push(event));
+  await once(socket, 'connect');
+  return { socket, heard };
+}
+
+test('a socket needs a live session', async (t) => {
+  for (const token of [undefined, 'made up', { not: 'text' }, as.deactivated.token]) {
+    const [error] = await once(open(t, token), 'connect_error');
+    assert.match(error.data.code, /signed_out|deactivated/);
+  }
+});
+
+test('a change reaches those who see the lead, by id alone, and nobody else', async (t) => {
+  const lead = await addLead(as.counsellor);
+  const seeing = await Promise.all([as.counsellor, as.senior, as.manager, as.admin].map((client) => listen(t, client)));
+  const blind = await Promise.all([as.colleague, as.newcomer, as.accounts, as.institution2].map((client) => listen(t, client)));
+  const institution = await listen(t, as.institution);
+  const arrivals = [...seeing.map(({ socket }) => once(socket, 'lead:changed')), once(institution.socket, 'notification:new')];
+  await addApplication(as.counsellor, lead);
+  await Promise.all(arrivals);
+
+  const [item] = await as.institution.all('/notifications');
+  for (const { heard } of seeing) assert.deepEqual(heard, [['lead:changed', { lead_id: lead.id }]]);
+  assert.deepEqual(institution.heard, [['notification:new', { id: item.id }]]);
+  for (const { heard } of blind) assert.deepEqual(heard, []);
+});
+
+test('a permission that was taken away holds for a socket that is already open', async (t) => {
+  const [theirs, own] = [await addLead(as.counsellor), await addLead(as.senior)];
+  const { socket, heard } = await listen(t, as.senior);
+  await User.update({ permissions: [] }, { where: { id: as.senior.id } });
+  await addNote(as.counsellor, theirs);
+  await Promise.all([once(socket, 'lead:changed'), addNote(as.senior, own)]);
+  assert.deepEqual(heard, [['lead:changed', { lead_id: own.id }]]);
+});
+
+test('signing out closes the socket', async (t) => {
+  const phone = await as.workspace.signIn('colleague');
+  const { socket } = await listen(t, phone);
+  const [[reason]] = await Promise.all([once(socket, 'disconnect'), phone.must.post('/auth/logout')]);
+  assert.equal(reason, 'io server disconnect');
+});
