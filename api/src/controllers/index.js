@@ -1,6 +1,7 @@
 import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
 import { conversationRoutes } from './conversation.js';
+import { handoverRoutes } from './handover.js';
 import { healthRoutes } from './health.js';
 import { homeRoutes } from './home.js';
 import { institutionRoutes } from './institutions.js';
@@ -18,6 +19,7 @@ export const routes = [
   ...authRoutes,
   ...meRoutes,
   ...homeRoutes,
+  ...handoverRoutes,
   ...leadRoutes,
   ...applicationRoutes,
   ...requirementRoutes,

@@ -1,3 +1,4 @@
+import { adminAccess } from './admin.js';
 import { coreAccess } from './core.js';
 import { syncAccess } from './sync.js';
 
@@ -9,4 +10,5 @@ import { syncAccess } from './sync.js';
 export const ACCESS_TABLE = {
   ...coreAccess,
   ...syncAccess,
+  ...adminAccess,
 };

@@ -1,6 +1,7 @@
 // One namespace a file, in alphabetical order.
 export { default as access } from './access.json';
 export { default as common } from './common.json';
+export { default as handover } from './handover.json';
 export { default as more } from './more.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
