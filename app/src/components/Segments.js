@@ -54,7 +54,7 @@ export function Segments({ options, value, onChange, label }) {
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
                 onLayout={(event) => measure(option.value, event)}>
-                <Face $selected={selected}>
+                <Face $filled={selected && !width}>
                   <Label tone={selected ? 'onThumb' : 'onHeader'}>{option.count ? `${option.label} ${option.count}` : option.label}</Label>
                 </Face>
               </Option>
@@ -92,12 +92,12 @@ const Option = styled(Touchable)`
   padding: 3px 0px;
 `;
 
-// The chosen face is filled too, so its label can be read before the thumb arrives.
+// The chosen face stands in for the thumb until the widths are known.
 const Face = styled.View`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
   padding: 0px 12px;
   border-radius: 19px;
-  background-color: ${({ theme, $selected }) => ($selected ? theme.colors.thumb : 'transparent')};
+  background-color: ${({ theme, $filled }) => ($filled ? theme.colors.thumb : 'transparent')};
 `;

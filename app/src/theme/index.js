@@ -6,7 +6,7 @@ const shared = {
   /** The smallest side of anything that can be tapped. */
   target: 44,
   /** Content stops growing here on tablets and desktops. */
-  maxWidth: 760,
+  maxWidth: 840,
 };
 
 export const lightTheme = {
