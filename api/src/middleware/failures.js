@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { ConnectionError } from 'sequelize';
 import { LIMITS } from '#rules';
 import { logFailure } from '../log.js';
@@ -22,5 +23,14 @@ export function answerFailure(error, request, response, _next) {
   if (!refusal) logFailure(`${request.method} ${request.route?.path ?? 'request'}`, error);
   if (response.headersSent) return response.destroy();
   if (!refusal) return response.status(500).json({ ok: false, code: 'server_error', error: 'Something went wrong on the server. Try again.' });
-  response.status(refusal.status).json({ ok: false, code: refusal.code, error: refusal.message, ...refusal.extra });
+  const answer = { ok: false, code: refusal.code, error: refusal.message, ...refusal.extra };
+  response.status(refusal.status);
+  if (request.complete) response.json(answer);
+  else answerWhileReceiving(request, response, JSON.stringify(answer));
+}
+
+/** Closing on a client that is still sending would reset the connection and lose the answer. So it is sent whole at once, and ended later. */
+function answerWhileReceiving(request, response, json) {
+  response.type('json').set('Content-Length', Buffer.byteLength(json)).write(json);
+  finished(request.unpipe().resume(), () => response.end());
 }
