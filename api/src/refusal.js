@@ -17,6 +17,7 @@ const STATUS_BY_CODE = {
   rate_limited: 429,
   assistant_unavailable: 503,
   unavailable: 503,
+  storage_full: 507,
 };
 
 /** An answer of no, with a sentence for the person. Throwing one rolls the transaction back. */

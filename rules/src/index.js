@@ -6,6 +6,7 @@ export * from './phone.js';
 export * from './schemas/access.js';
 export * from './schemas/admin.js';
 export * from './schemas/casework.js';
+export * from './schemas/documents.js';
 export * from './schemas/fields.js';
 export * from './schemas/leads.js';
 export * from './score.js';

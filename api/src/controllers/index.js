@@ -2,6 +2,7 @@ import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
 import { conversationRoutes } from './conversation.js';
 import { handoverRoutes } from './handover.js';
+import { documentRoutes } from './documents.js';
 import { healthRoutes } from './health.js';
 import { homeRoutes } from './home.js';
 import { institutionRoutes } from './institutions.js';
@@ -26,6 +27,7 @@ export const routes = [
   ...taskRoutes,
   ...noteRoutes,
   ...conversationRoutes,
+  ...documentRoutes,
   ...notificationRoutes,
   ...institutionRoutes,
   ...syncRoutes,

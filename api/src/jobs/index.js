@@ -1,3 +1,4 @@
+import { sweepLooseFiles } from '../adapters/files.js';
 import { dropSpentAttempts } from '../adapters/rateLimits.js';
 import { dropExpiredLinks } from '../domain/access/links.js';
 import { dropIdleSessions } from '../domain/access/sessions.js';
@@ -10,6 +11,7 @@ const HOUR = 3600;
 export const jobs = [
   { name: 'lapsed-scores', everySeconds: 15, beforeServing: true, run: rescoreLapsedLeads },
   { name: 'reminders', everySeconds: 5, run: raiseDueReminders },
+  { name: 'loose-files', everySeconds: 600, run: sweepLooseFiles },
   { name: 'idle-sessions', everySeconds: HOUR, run: dropIdleSessions },
   { name: 'expired-links', everySeconds: HOUR, run: dropExpiredLinks },
   { name: 'spent-attempts', everySeconds: HOUR, run: dropSpentAttempts },

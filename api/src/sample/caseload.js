@@ -3,6 +3,7 @@ import { DAY_MS } from '#rules';
 import { clock } from '../clock.js';
 import { refreshLeads } from '../domain/leads/scoring.js';
 import { Application, ConversationEntry, Lead, LeadEvent, Note, Requirement, StageEvent, Task } from '../models/index.js';
+import { addSampleDocuments } from './documents.js';
 import { PLACES, STUDENTS } from './students.js';
 
 const DAYS_BETWEEN_STAGES = 9;
@@ -60,5 +61,6 @@ export async function createSampleCaseload(accounts) {
   }
   STUDENTS.forEach((student, index) => addStudent(add, accounts, student, index));
   for (const [model, records] of recordsByModel) await model.bulkCreate(records);
+  await addSampleDocuments(recordsByModel.get(Lead));
   await refreshLeads(recordsByModel.get(Lead).map(({ id }) => id));
 }

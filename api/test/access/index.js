@@ -1,6 +1,7 @@
 import { adminAccess } from './admin.js';
 import { coreAccess } from './core.js';
 import { syncAccess } from './sync.js';
+import { documentAccess } from './documents.js';
 
 /**
  * For each route: [who may call it, how to prepare a call that would succeed, options].
@@ -11,4 +12,5 @@ export const ACCESS_TABLE = {
   ...coreAccess,
   ...syncAccess,
   ...adminAccess,
+  ...documentAccess,
 };
