@@ -1,23 +1,13 @@
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { startMailbox } from '../api/test/support/mailbox.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, shown, tabBar } from './support/screens.js';
 
 const testWithMail = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async mailbox({}, use) {
-    const messages = [];
-    const server = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
-      onData: (stream, _session, done) =>
-        simpleParser(stream)
-          .then((message) => void messages.push(message))
-          .then(done, done),
-    });
-    await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-    await use({ messages, url: `smtp://127.0.0.1:${server.server.address().port}` });
-    await new Promise((resolve) => server.close(resolve));
+    const mailbox = await startMailbox();
+    await use(mailbox);
+    await mailbox.stop();
   },
   workspaceOptions: ({ mailbox }, use) => use({ env: { SMTP_URL: mailbox.url } }),
 });
