@@ -1,0 +1,55 @@
+import { KEYED_FILTERS, LEAD_SORTS, LEAD_STATUSES, leadSort } from '@admissions/rules';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, ChoiceChips, Fill, Inline, Label, Select, Stack, SwitchRow } from '../../components';
+import { useLeadFilters } from '../../hooks/useLeadFilters';
+import { useLeadSuggestions } from '../../hooks/useLeadList';
+import { optionsFor } from '../../locales/words';
+
+function Labelled({ control: Control, label, ...rest }) {
+  return (
+    <Stack gap={6}>
+      <Label>{label}</Label>
+      <Control label={label} {...rest} />
+    </Stack>
+  );
+}
+
+/** Each choice takes effect at once, so the list is ready by the time the sheet closes. */
+export function FilterSheet({ onClose }) {
+  const { t } = useTranslation('leads');
+  const { filters, setFilters, changeFilters } = useLeadFilters();
+  const inUse = useLeadSuggestions();
+  const bound = (key) => ({ value: filters[key], onChange: (value) => changeFilters({ [key]: value || null }) });
+
+  const footer = (
+    <Inline>
+      <Fill>
+        <Button label={t('filters.reset')} onPress={() => setFilters({ q: filters.q })} />
+      </Fill>
+      <Fill>
+        <Button variant="filled" label={t('filters.show')} onPress={onClose} />
+      </Fill>
+    </Inline>
+  );
+
+  return (
+    <BottomSheet title={t('filters.title')} onClose={onClose} gap={16} footer={footer}>
+      <Labelled control={ChoiceChips} label={t('filters.sort')} options={optionsFor('sort', LEAD_SORTS)} {...bound('sort')} value={leadSort(filters)} />
+      <Labelled control={ChoiceChips} label={t('filters.status')} options={optionsFor('status', LEAD_STATUSES)} clearable {...bound('status')} />
+      <SwitchRow label={t('filters.priority')} description={t('filters.priorityHelp')} {...bound('priority')} />
+      {KEYED_FILTERS.map((key) => (
+        <Labelled
+          key={key}
+          control={Select}
+          label={t(`fields.${key}`)}
+          options={inUse[key].map((value) => ({ value, label: value }))}
+          valueLabel={filters[key]}
+          placeholder={t('filters.any')}
+          empty={{ message: t('filters.noneInUse') }}
+          clearable
+          {...bound(key)}
+        />
+      ))}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { fullName, leadSchema } from '@admissions/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, RecordFrame, showToast } from '../../components';
+import { useLeadFile } from '../../hooks/useLeadFile';
+import { useQueuedWrites } from '../../hooks/useQueuedWrites';
+import { useSession } from '../../hooks/useSession';
+import { DuplicateWarning } from '../Duplicates/DuplicateWarning';
+import { useEdit } from '../Editing/useEdit';
+import { useServerOnlyReason } from '../Student/useServerOnlyReason';
+import { LeadFields } from './LeadFields';
+import { editableFields, formValues, phoneCountry } from './profile';
+
+/** What the students of one fair or one school visit have in common. */
+const KEPT_FOR_NEXT = ['source', 'city', 'state', 'region', 'intake', 'owner_id'];
+
+function NewLeadForm() {
+  const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { createLead } = useQueuedWrites();
+  const [added, setAdded] = useState(0);
+  const country = phoneCountry(user, user.org_id);
+
+  function onSaved(lead, { intent, values, reset }) {
+    if (intent === 'save') return navigation.replace('Student', { id: lead.id });
+    reset({ ...formValues(), ...Object.fromEntries(KEPT_FOR_NEXT.map((field) => [field, values[field]])) });
+    setAdded(added + 1);
+    showToast(t('form.added', { name: fullName(lead) }));
+  }
+
+  return (
+    <FormScreen
+      title={t('form.new')}
+      subtitle={t('form.needs')}
+      schema={leadSchema(country)}
+      initialValues={formValues()}
+      secondary={{ label: t('form.saveAndAdd'), intent: 'another' }}
+      onSubmit={(input) => createLead(input)}
+      onSaved={onSaved}>
+      {({ values }) => (
+        <LeadFields key={added} country={country} isNew>
+          <DuplicateWarning values={values} country={country} />
+        </LeadFields>
+      )}
+    </FormScreen>
+  );
+}
+
+function EditLeadForm({ file }) {
+  const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const saveEdit = useEdit({ path: `/leads/${file.id}`, record: { ...file, consent: Boolean(file.consent) }, fields: editableFields() });
+  const country = phoneCountry(user, file.org_id);
+  const schema = leadSchema(country);
+  return (
+    <FormScreen
+      title={t('form.edit')}
+      subtitle={fullName(file)}
+      schema={schema}
+      initialValues={formValues(file)}
+      disabledReason={useServerOnlyReason(file)}
+      onSubmit={(input) => saveEdit(schema.parse(input))}
+      onSaved={() => navigation.goBack()}>
+      {({ values }) => (
+        <LeadFields country={country}>
+          <DuplicateWarning values={values} country={country} leadId={file.id} />
+        </LeadFields>
+      )}
+    </FormScreen>
+  );
+}
+
+export function LeadFormScreen({ route }) {
+  const { t } = useTranslation('leads');
+  const id = route.params?.id;
+  const query = useLeadFile(id);
+  if (!id) return <NewLeadForm />;
+  return (
+    <RecordFrame query={query} title={t('form.edit')}>
+      {(file) => <EditLeadForm file={file} />}
+    </RecordFrame>
+  );
+}

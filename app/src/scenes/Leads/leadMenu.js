@@ -1,0 +1,5 @@
+/** The Leads tab's menu, as entries of `useMenuEntries`. A Sheet gets the list's `filters`. */
+export const LEAD_MENU = [];
+
+/** What can be done to selected leads. A Sheet gets `leads`, and calls `onDone` to end the selection. */
+export const BULK_ACTIONS = [];

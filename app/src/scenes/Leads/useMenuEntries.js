@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useOnline';
+import { useSession } from '../../hooks/useSession';
+
+/**
+ * Turns entries of {label, allow(user, props), danger?, screen | Sheet} into a menu's `actions`, and gives the `sheet` to render.
+ * `label` is a translation key, a Sheet gets `props` and `onClose`, and every entry needs a connection.
+ */
+export function useMenuEntries(entries, props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const online = useOnline();
+  const [opened, setOpened] = useState(null);
+
+  const actions = entries
+    .filter(({ allow }) => allow(user, props))
+    .map((entry) => ({
+      label: t(entry.label),
+      danger: entry.danger,
+      disabledReason: !online && t('needsConnection'),
+      onPress: () => (entry.screen ? navigation.navigate(entry.screen) : setOpened(entry)),
+    }));
+
+  return { actions, sheet: opened && <opened.Sheet {...props} onClose={() => setOpened(null)} /> };
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, ScrollBody } from '../../components';
+import { useLeadFile } from '../../hooks/useLeadFile';
+import { ProfileValues } from './ProfileValues';
+
+export function ProfileSegment({ file, canEdit }) {
+  const { t } = useTranslation('student');
+  const { refresh } = useLeadFile(file.id);
+  return (
+    <ScrollBody onRefresh={refresh}>
+      {file.pending && <Banner tone={file.refusal ? 'danger' : 'warning'} message={file.refusal ?? t('pending')} />}
+      {!file.owner_active && <Banner tone="warning" message={t('needsOwner', { owner: file.owner_name })} />}
+      <ProfileValues file={file} canEdit={canEdit} />
+    </ScrollBody>
+  );
+}

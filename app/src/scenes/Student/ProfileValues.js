@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Card, Inline, ReadValue, SectionHeading } from '../../components';
+import { formatAgo, formatDate } from '../../locales/dates';
+import { fieldLabel, fieldText } from '../Leads/profile';
+import { useServerOnlyReason } from './useServerOnlyReason';
+
+const GROUPS = {
+  contact: ['phone', 'second_phone', 'email'],
+  plan: ['country_interest', 'level', 'intake'],
+  origin: ['source', 'city', 'state', 'region'],
+  personal: ['date_of_birth', 'nationality', 'guardian_name', 'guardian_phone', 'consent', 'consent_on', 'education'],
+};
+
+/** These are shown even when blank, as a prompt to ask. */
+const EXPECTED = ['phone', 'email', 'country_interest', 'level', 'intake', 'consent'];
+const FULL_WIDTH = ['email', 'education'];
+
+function Group({ title, action, values }) {
+  if (values.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={title} action={action} />
+      <Card>
+        <Inline wrap top gap={14}>
+          {values.map(({ label, value, isWide }) => (
+            <Cell key={label} $isWide={isWide}>
+              <ReadValue label={label} value={value} />
+            </Cell>
+          ))}
+        </Inline>
+      </Card>
+    </>
+  );
+}
+
+export function ProfileValues({ file, canEdit }) {
+  const { t } = useTranslation('student');
+  const navigation = useNavigation();
+  const disabledReason = useServerOnlyReason(file);
+  const edit = canEdit && { label: t('menu.edit'), icon: Pencil, disabledReason, onPress: () => navigation.navigate('LeadForm', { id: file.id }) };
+
+  const valuesOf = (fields) =>
+    fields
+      .filter((field) => file[field] != null || EXPECTED.includes(field))
+      .map((field) => ({ label: fieldLabel(field), value: fieldText(field, file[field]), isWide: FULL_WIDTH.includes(field) }));
+  const record = [
+    { label: t('record.owner'), value: file.owner_name },
+    { label: t('record.added'), value: formatDate(file.created_at) },
+    { label: t('record.activity'), value: file.last_activity_at ? formatAgo(file.last_activity_at) : t('record.noActivity') },
+  ];
+
+  return (
+    <>
+      {Object.entries(GROUPS).map(([group, fields]) => (
+        <Group key={group} title={t(`leads:groups.${group}`)} action={group === 'contact' && edit} values={valuesOf(fields)} />
+      ))}
+      <Group title={t('record.title')} values={record} />
+    </>
+  );
+}
+
+const Cell = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: ${({ $isWide }) => ($isWide ? '100%' : '145px')};
+`;

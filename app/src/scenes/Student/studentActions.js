@@ -1,0 +1,2 @@
+/** The further actions in a file's menu, as entries of `useMenuEntries`. A Sheet gets the `file`. */
+export const STUDENT_ACTIONS = [];
