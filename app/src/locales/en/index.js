@@ -1,9 +1,13 @@
 // One namespace a file, in alphabetical order.
 export { default as access } from './access.json';
 export { default as common } from './common.json';
+export { default as duplicates } from './duplicates.json';
+export { default as editing } from './editing.json';
 export { default as handover } from './handover.json';
+export { default as leads } from './leads.json';
 export { default as more } from './more.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
+export { default as student } from './student.json';
 export { default as unsent } from './unsent.json';
 export { default as vocabulary } from './vocabulary.json';

@@ -40,15 +40,15 @@ export function DuplicateWarning({ values, country, leadId }) {
   const whole = (field) => leadChangesSchema(country).safeParse({ [field]: values[field] }).data?.[field];
   const matches = useTypedMatches({ phone: whole('phone'), email: whole('email'), lead_id: leadId, owner_id: values.owner_id }) ?? [];
 
-  return matches.slice(0, MOST_SHOWN).map((match, index) => (
-    <Banner
-      key={match.id ?? index}
-      tone="warning"
-      title={t('possible')}
-      message={
-        match.visible ? t(`typed.${match.matched.join('_')}`, { name: fullName(match) }) : t('hidden', { owner: match.owner_name })
-      }
-      action={match.visible && { label: t('open', { name: fullName(match) }), onPress: () => navigation.push('Student', { id: match.id }) }}
-    />
-  ));
+  return matches
+    .slice(0, MOST_SHOWN)
+    .map((match, index) => (
+      <Banner
+        key={match.id ?? index}
+        tone="warning"
+        title={t('possible')}
+        message={match.visible ? t(`typed.${match.matched.join('_')}`, { name: fullName(match) }) : t('hidden', { owner: match.owner_name })}
+        action={match.visible && { label: t('open', { name: fullName(match) }), onPress: () => navigation.push('Student', { id: match.id }) }}
+      />
+    ));
 }

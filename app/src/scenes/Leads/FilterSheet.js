@@ -34,7 +34,13 @@ export function FilterSheet({ onClose }) {
 
   return (
     <BottomSheet title={t('filters.title')} onClose={onClose} gap={16} footer={footer}>
-      <Labelled control={ChoiceChips} label={t('filters.sort')} options={optionsFor('sort', LEAD_SORTS)} {...bound('sort')} value={leadSort(filters)} />
+      <Labelled
+        control={ChoiceChips}
+        label={t('filters.sort')}
+        options={optionsFor('sort', LEAD_SORTS)}
+        {...bound('sort')}
+        value={leadSort(filters)}
+      />
       <Labelled control={ChoiceChips} label={t('filters.status')} options={optionsFor('status', LEAD_STATUSES)} clearable {...bound('status')} />
       <SwitchRow label={t('filters.priority')} description={t('filters.priorityHelp')} {...bound('priority')} />
       {KEYED_FILTERS.map((key) => (

@@ -61,7 +61,9 @@ export function LeadList({ frame }) {
   function renderLead(lead) {
     if (!selection.isOn) return <LeadRow lead={lead} onPress={() => openLead(lead)} trailing={canEdit && <QuickAddButton lead={lead} />} />;
     const toggle = () => (selection.has(lead) ? selection.remove(lead) : selection.add([lead]));
-    return <LeadRow lead={lead} onPress={toggle} leading={<Checkbox hideLabel label={fullName(lead)} value={selection.has(lead)} onChange={toggle} />} />;
+    return (
+      <LeadRow lead={lead} onPress={toggle} leading={<Checkbox hideLabel label={fullName(lead)} value={selection.has(lead)} onChange={toggle} />} />
+    );
   }
 
   const actions = [...(bulk.actions.length > 0 ? [{ label: t('select.start'), onPress: selection.start }] : []), ...menu.actions];

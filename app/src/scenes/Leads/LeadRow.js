@@ -8,7 +8,8 @@ import { useSession } from '../../hooks/useSession';
 import { wordFor } from '../../locales/words';
 
 /** "Canada · Master · September 2027", as far as it is known. */
-export const studyPlan = ({ country_interest, level, intake }) => [country_interest, level && wordFor('level', level), intake].filter(Boolean).join(' · ');
+export const studyPlan = ({ country_interest, level, intake }) =>
+  [country_interest, level && wordFor('level', level), intake].filter(Boolean).join(' · ');
 
 /** Other props go to the Card. */
 export function LeadRow({ lead, ...rest }) {
@@ -25,7 +26,9 @@ export function LeadRow({ lead, ...rest }) {
         <StatusChip status={lead.status} />
         <Chip label={t('row.score', { score: lead.engagement_score })} {...(isPriority(lead) && { icon: Flame, tone: 'warning' })} />
         {lead.owner_id !== user.id && Boolean(lead.owner_name) && <Chip icon={UserRound} label={lead.owner_name} />}
-        {lead.pending && <Chip icon={CloudUpload} label={t(lead.refusal ? 'row.refused' : 'row.pending')} tone={lead.refusal ? 'danger' : 'warning'} />}
+        {lead.pending && (
+          <Chip icon={CloudUpload} label={t(lead.refusal ? 'row.refused' : 'row.pending')} tone={lead.refusal ? 'danger' : 'warning'} />
+        )}
       </Inline>
     </Card>
   );

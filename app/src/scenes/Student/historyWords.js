@@ -42,7 +42,11 @@ const KINDS = {
     return {
       icon: Merge,
       values: { name: details.duplicate_name },
-      text: lines(details.from !== details.to && t('history.status', moved('status', details)), dropped.length > 0 && t('history.notPicked'), ...dropped),
+      text: lines(
+        details.from !== details.to && t('history.status', moved('status', details)),
+        dropped.length > 0 && t('history.notPicked'),
+        ...dropped
+      ),
     };
   },
 };

@@ -35,7 +35,10 @@ export function useStudentMenu(file) {
     const question = { converted: 'convert', lost: 'lose' }[status];
     const words = question && { title: t(`${question}.title`, { name }), message: t(`${question}.message`), confirmLabel: t(`${question}.confirm`) };
     if (question && !(await confirm({ ...words, danger: status === 'lost' }))) return;
-    await write('POST', `/leads/${file.id}/status`, { status }).then(() => showToast(t('status.changed', { status: wordFor('status', status) })), showError);
+    await write('POST', `/leads/${file.id}/status`, { status }).then(
+      () => showToast(t('status.changed', { status: wordFor('status', status) })),
+      showError
+    );
   }
 
   async function remove() {
