@@ -3,7 +3,7 @@ import { createBackoff } from '../backoff';
 import { apiUrl } from '../device/config';
 import { online } from '../network';
 
-const POLL_EVERY_MS = 15_000;
+export const POLL_EVERY_MS = 15_000;
 const LONGEST_RECONNECT_WAIT_MS = 30_000;
 
 /**
@@ -70,6 +70,7 @@ export function createPushService({ token, request }) {
       reconnects.reset();
       socket.off().disconnect();
     };
+    pollNotifications();
   }
 
   return {

@@ -5,11 +5,13 @@ import { millis } from '@admissions/rules';
  * A change is `{ kind, record }`; the record of a queued one is marked `pending`.
  */
 export function changesSince(asOf, sent, queued = []) {
-  const arrived = new Set(sent.map(({ id }) => id));
+  const missed = sent.filter(({ sentAt }) => sentAt > asOf);
+  // An item stays queued a moment after it is sent, until the saved data has it.
+  const arrived = new Set(missed.map(({ id }) => id));
   const pending = queued
     .filter(({ id, kind, refusal }) => !arrived.has(id) && !(kind === 'completion' && refusal))
     .map(({ kind, before, record, refusal }) => ({ kind, before, record: { ...record, pending: true, refusal: refusal?.message ?? null } }));
-  return [...sent.filter(({ sentAt }) => sentAt > asOf), ...pending];
+  return [...missed, ...pending];
 }
 
 export const recordsOf = (kind, changes) => changes.filter((change) => change.kind === kind).map(({ record }) => record);

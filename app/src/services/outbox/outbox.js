@@ -9,7 +9,7 @@ import { createSender } from './sender';
 import { openItemStore } from './store';
 
 /** How long a form waits to hear of a refusal: enough for a working connection, too short to feel like waiting. */
-const VERDICT_WAIT_MS = 700;
+export const VERDICT_WAIT_MS = 700;
 const SENT_REMEMBERED = 500;
 
 /**
