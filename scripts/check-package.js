@@ -43,7 +43,7 @@ async function checkInstallFrom(name, source) {
 
 try {
   const repository = await freshRepository();
-  const tarball = (await npm(['pack', '--pack-destination', scratch], { cwd: repository, quiet: true })).trim();
+  const tarball = (await npm(['pack', '--pack-destination', scratch], { cwd: repository, quiet: true })).trim().split('\n').at(-1);
   await checkInstallFrom('tarball', join(scratch, tarball));
   await checkInstallFrom('git', `git+${pathToFileURL(repository)}`);
 } finally {

@@ -5,7 +5,7 @@ import { npm, root } from './run.js';
 // The command that called us hands down its own flags, as in `npm install --global` or `npm pack --dry-run`.
 const HERE = ['--global=false', '--dry-run=false'];
 
-// `npm pack` prints the file's name on stdout, and people capture it.
+// Keeps stdout for the caller, as in `npm pack --silent` or `--json`.
 const TO_STDERR = { stdio: ['ignore', process.stderr, process.stderr] };
 
 /** Brings node_modules in line with the lock. No package needs its install script, and ours would call this again. */
