@@ -1,3 +1,4 @@
+export * from './accounts.js';
 export * from './attention.js';
 export * from './checklist.js';
 export * from './moves.js';

@@ -36,6 +36,18 @@ const isCounsellor = (user) => user.role === 'counsellor';
 const readLeads = (user) => isCounsellor(user) || holds(user, 'view_leads');
 const workLeads = (user) => isCounsellor(user) || holds(user, 'manage_leads');
 
+// Each of these has a list to narrow, or a record to place, by organisation.
+const ACROSS_ORGANISATIONS = [
+  'view_dashboard',
+  'view_leads',
+  'view_tasks',
+  'view_accounts',
+  'manage_accounts',
+  'manage_institutions',
+  'manage_orgs',
+  'view_audit',
+];
+
 /** What routes and screens ask for, where a role or one of several permissions will do. */
 const ABILITIES = {
   signed_in: () => true,
@@ -46,6 +58,7 @@ const ABILITIES = {
   read_cases: (user) => user.role === 'institution' || readLeads(user),
   work_cases: (user) => user.role === 'institution' || workLeads(user),
   read_tasks: (user) => readLeads(user) || holds(user, 'view_tasks'),
+  read_organisations: (user) => holds(user, 'all_orgs') && ACROSS_ORGANISATIONS.some((permission) => holds(user, permission)),
   read_institutions: (user) => readLeads(user) || holds(user, 'manage_institutions'),
 };
 

@@ -22,6 +22,33 @@ export const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
 export const NOTIFICATION_KINDS = ['assignment', 'new_case', 'stage_change', 'shared_note', 'reminder', 'support_request'];
 
+export const AUDIT_KINDS = [
+  'sign_in',
+  'sign_in_failed',
+  'password_set',
+  'link_printed',
+  'account_issued',
+  'account_invited',
+  'account_renamed',
+  'role_changed',
+  'permissions_changed',
+  'account_activated',
+  'account_deactivated',
+  'leads_reassigned',
+  'lead_merged',
+  'lead_deleted',
+  'lead_restored',
+  'lead_erased',
+  'application_deleted',
+  'case_reopened',
+  'document_viewed',
+  'document_deleted',
+  'organisation_created',
+  'organisation_changed',
+  'institution_created',
+  'institution_changed',
+];
+
 export const FORMER_USER = 'Former user';
 
 export const LIMITS = {

@@ -1,3 +1,4 @@
+import { accountRoutes } from './accounts.js';
 import { applicationRoutes } from './applications.js';
 import { authRoutes } from './auth.js';
 import { conversationRoutes } from './conversation.js';
@@ -10,6 +11,8 @@ import { leadRoutes } from './leads.js';
 import { meRoutes } from './me.js';
 import { noteRoutes } from './notes.js';
 import { notificationRoutes } from './notifications.js';
+import { organisationRoutes } from './organisations.js';
+import { oversightRoutes } from './oversight.js';
 import { requirementRoutes } from './requirements.js';
 import { syncRoutes } from './sync.js';
 import { taskRoutes } from './tasks.js';
@@ -30,5 +33,8 @@ export const routes = [
   ...documentRoutes,
   ...notificationRoutes,
   ...institutionRoutes,
+  ...organisationRoutes,
+  ...accountRoutes,
+  ...oversightRoutes,
   ...syncRoutes,
 ];

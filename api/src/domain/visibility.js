@@ -33,3 +33,7 @@ export const taskScope = (user) => (holds(user, 'view_tasks') ? organisationScop
 /** A task follows its lead, and one without a lead is its assignee's alone. */
 export const visibleTasks = (user) =>
   sql`((t.lead_id is null and t.assignee_id = ${user.id}) or (t.lead_id is not null and ${liveLeadsWithin(taskScope(user))}))`;
+
+/** An admin with the dashboard may count the leads and tasks in their reach without seeing them. Never read rows as this account. */
+export const asCounter = (user) =>
+  holds(user, 'view_dashboard') ? { ...user, permissions: [...user.permissions, 'view_leads', 'view_tasks'] } : user;

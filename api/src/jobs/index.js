@@ -2,6 +2,7 @@ import { sweepLooseFiles } from '../adapters/files.js';
 import { dropSpentAttempts } from '../adapters/rateLimits.js';
 import { dropExpiredLinks } from '../domain/access/links.js';
 import { dropIdleSessions } from '../domain/access/sessions.js';
+import { eraseLapsedLeads } from '../domain/admin/erasure.js';
 import { raiseDueReminders } from '../domain/casework/reminders.js';
 import { rescoreLapsedLeads } from '../domain/leads/scoring.js';
 
@@ -12,6 +13,7 @@ export const jobs = [
   { name: 'lapsed-scores', everySeconds: 15, beforeServing: true, run: rescoreLapsedLeads },
   { name: 'reminders', everySeconds: 5, run: raiseDueReminders },
   { name: 'loose-files', everySeconds: 600, run: sweepLooseFiles },
+  { name: 'removed-leads', everySeconds: HOUR, run: eraseLapsedLeads },
   { name: 'idle-sessions', everySeconds: HOUR, run: dropIdleSessions },
   { name: 'expired-links', everySeconds: HOUR, run: dropExpiredLinks },
   { name: 'spent-attempts', everySeconds: HOUR, run: dropSpentAttempts },

@@ -23,4 +23,4 @@ export const User = defineModel('users', {
 
 export const Session = defineModel('sessions', { token_hash: TOKEN_HASH, user_id: UUID, last_used_at: NOW });
 
-export const AccountLink = defineModel('account_links', { token_hash: TOKEN_HASH, user_id: UUID, purpose: TEXT, expires_at: TIME });
+export const AccountLink = defineModel('account_links', { token_hash: TOKEN_HASH, user_id: UUID, purpose: TEXT, issued_by: UUID, expires_at: TIME });

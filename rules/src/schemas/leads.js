@@ -62,5 +62,6 @@ export const leadFiltersSchema = z.object({
   open: filterSwitch(),
   needs_owner: filterSwitch(),
   no_region: filterSwitch(),
+  never_contacted: filterSwitch(),
   sort: optional(choice(LEAD_SORTS)),
 });

@@ -23,10 +23,10 @@ export const voidLinks = (userId) => AccountLink.destroy({ where: { user_id: use
 export const dropExpiredLinks = () => AccountLink.destroy({ where: { expires_at: { [Op.lte]: clock.now() } } });
 
 /** A one-time link for setting a password. It replaces the account's earlier links. */
-export async function issueLink(userId, purpose) {
+export async function issueLink(userId, purpose, issued_by) {
   const { token, token_hash } = newToken();
   await voidLinks(userId);
-  await AccountLink.create({ token_hash, user_id: userId, purpose, expires_at: new Date(+clock.now() + PURPOSES[purpose].lastsMs) });
+  await AccountLink.create({ token_hash, user_id: userId, purpose, issued_by, expires_at: new Date(+clock.now() + PURPOSES[purpose].lastsMs) });
   return `${settings.publicUrl}/app/set-password?token=${token}`;
 }
 
