@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { choice, conversationEntrySchema, recordId } from '#rules';
 import { pageFields } from '../db/paging.js';
-import { createEntry, deleteEntry, editEntry, listEntries } from '../domain/casework/conversation.js';
+import { createEntry, deleteEntry, editEntry, listEntries, readEntry } from '../domain/casework/conversation.js';
 import { createFields, editFields, unchangeable } from '../middleware/input.js';
 import { DONE } from './mount.js';
 
@@ -23,6 +23,13 @@ export const conversationRoutes = [
     access: 'work_leads',
     body: conversationEntrySchema.extend({ ...createFields, ...leadField }),
     handle: ({ user, body }) => createEntry(user, body),
+  },
+  {
+    method: 'get',
+    path: '/conversation-entries/:id',
+    summary: 'An entry of a conversation log',
+    access: 'read_leads',
+    handle: async ({ user, id }) => ({ data: await readEntry(user, id) }),
   },
   {
     method: 'patch',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { noteSchema, optional, recordId } from '#rules';
 import { pageFields } from '../db/paging.js';
-import { createNote, deleteNote, editNote, listNotes } from '../domain/casework/notes.js';
+import { createNote, deleteNote, editNote, listNotes, readNote } from '../domain/casework/notes.js';
 import { createFields, editFields, unchangeable } from '../middleware/input.js';
 import { DONE } from './mount.js';
 
@@ -23,6 +23,13 @@ export const noteRoutes = [
     access: 'work_cases',
     body: noteSchema.extend({ ...createFields, ...place }),
     handle: ({ user, body }) => createNote(user, body),
+  },
+  {
+    method: 'get',
+    path: '/notes/:id',
+    summary: 'A note',
+    access: 'read_cases',
+    handle: async ({ user, id }) => ({ data: await readNote(user, id) }),
   },
   {
     method: 'patch',

@@ -53,11 +53,13 @@ export const coreAccess = {
 
   'GET /notes': [who.readsFile, ofLead(onLead(addNote))],
   'POST /notes': [who.worksFile, forLead({ body: 'Text' })],
+  'GET /notes/:id': [who.readsFile, at(onLead(addNote))],
   'PATCH /notes/:id': [who.named('counsellor'), withBody(onLead(addNote), { body: 'Other text' })],
   'DELETE /notes/:id': [who.named('counsellor'), at(onLead(addNote))],
 
   'GET /conversation-entries': [who.readsFile, ofLead(onLead(addEntry))],
   'POST /conversation-entries': [who.worksFile, forLead({ channel: 'call', direction: 'out', body: 'Text' })],
+  'GET /conversation-entries/:id': [who.readsFile, at(onLead(addEntry))],
   'PATCH /conversation-entries/:id': [who.named('counsellor'), withBody(onLead(addEntry), { body: 'Other text' })],
   'DELETE /conversation-entries/:id': [who.named('counsellor'), at(onLead(addEntry))],
 

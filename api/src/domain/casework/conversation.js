@@ -32,6 +32,8 @@ export async function listEntries(user, { lead_id, order, ...paging }) {
   return page({ select: ENTRIES, where: sql`c.lead_id = ${lead.id}`, order: ENTRY_ORDERS[order] }, paging, PREPARED);
 }
 
+export const readEntry = (user, id) => findInFile(user, ConversationEntry, id).then(() => view(id));
+
 export function createEntry(user, { id, lead_id, channel, direction, body, at }) {
   return createOnce(user, 'conversation_entry', id, {
     async create(id) {
@@ -44,7 +46,7 @@ export function createEntry(user, { id, lead_id, channel, direction, body, at })
       await refreshLeads([lead.id]);
       return view(id);
     },
-    read: (id) => findInFile(user, ConversationEntry, id).then(() => view(id)),
+    read: (id) => readEntry(user, id),
   });
 }
 

@@ -44,6 +44,8 @@ export async function listNotes(user, { limit, cursor, ...place }) {
   return { data: data.map(shownTo(user)), next_cursor };
 }
 
+export const readNote = (user, id) => findNote(user, id).then(() => view(user, id));
+
 export function createNote(user, { id, body, ...place }) {
   return createOnce(user, 'note', id, {
     async create(id) {
@@ -53,7 +55,7 @@ export function createNote(user, { id, body, ...place }) {
       if (found.application) await notifyCase(user, found, 'shared_note', (name) => `New note on ${name} at ${found.institution.name}`);
       return view(user, id);
     },
-    read: (id) => findNote(user, id).then(() => view(user, id)),
+    read: (id) => readNote(user, id),
   });
 }
 
