@@ -4,6 +4,7 @@ export * from './checklist.js';
 export * from './moves.js';
 export * from './permissions.js';
 export * from './phone.js';
+export * from './scheduling.js';
 export * from './schemas/access.js';
 export * from './schemas/admin.js';
 export * from './schemas/casework.js';

@@ -2,5 +2,8 @@
 export { accessScreens } from './access';
 export { adminScreens } from './admin';
 export { leadScreens } from './leads';
+export { noteScreens } from './notes';
+export { notificationScreens } from './notifications';
 export { settingsScreens } from './settings';
+export { taskScreens } from './tasks';
 export { unsentScreens } from './unsent';

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Icon, Inline, Label, Touchable } from '../../components';
 import { wordFor } from '../../locales/words';
+import { ContactButtons } from '../Contact/ContactButtons';
 import { ScoreSheet } from './ScoreSheet';
 
 /** One line under the name: the status, the score and the ways to reach the student. */
@@ -38,6 +39,7 @@ export function StudentHeader({ file, canEdit, onChangeStatus }) {
             </Pill>
           </Target>
         </Inline>
+        <ContactButtons lead={file} />
       </Facts>
       {showsScore && <ScoreSheet file={file} onClose={() => setShowsScore(false)} />}
     </>

@@ -1,3 +1,6 @@
+import { ConversationSegment } from '../Conversation/ConversationSegment';
+import { NotesSegment } from '../Notes/NotesSegment';
+import { TasksSegment } from '../Tasks/TasksSegment';
 import { HistorySegment } from './HistorySegment';
 import { ProfileSegment } from './ProfileSegment';
 
@@ -5,5 +8,9 @@ import { ProfileSegment } from './ProfileSegment';
 export const SEGMENTS = {
   profile: ProfileSegment,
 
+  tasks: TasksSegment,
+  notes: NotesSegment,
+
+  conversation: ConversationSegment,
   history: HistorySegment,
 };

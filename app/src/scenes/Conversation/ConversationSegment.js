@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { AddDisc, Button, Caption, Divider, Fill, Inline, PagedList } from '../../components';
+import { useConversation } from '../../hooks/useLeadFile';
+import { formatDay } from '../../locales/dates';
+import { EntryBubble } from './EntryBubble';
+import { logRows } from './logRows';
+
+const OPEN_AT_END = { startRenderingFromBottom: true };
+
+const rowType = (row) => (row.day ? 'day' : 'entry');
+
+function DayDivider({ day }) {
+  const line = (
+    <Fill>
+      <Divider />
+    </Fill>
+  );
+  return (
+    <Day gap={12}>
+      {line}
+      <Caption role="heading" aria-level={2}>
+        {formatDay(day)}
+      </Caption>
+      {line}
+    </Day>
+  );
+}
+
+/** Keeps one height whatever it says, so that the entries under it stay still. */
+function LogStart({ log: { hasMore, loadingMore, loadMore } }) {
+  const { t } = useTranslation('conversation');
+  return (
+    <Start>
+      {hasMore ? <Button compact variant="text" label={t('older')} busy={loadingMore} onPress={loadMore} /> : <Caption centred>{t('start')}</Caption>}
+    </Start>
+  );
+}
+
+function Log({ leadId, canEdit }) {
+  const { t } = useTranslation('conversation');
+  const log = useConversation(leadId);
+  const { items, hasMore, loadingMore, loadMore } = log;
+  const rows = useMemo(() => logRows(items, hasMore), [items, hasMore]);
+  const list = useRef(null);
+
+  const newestId = items[0]?.id;
+  const lastShown = useRef(newestId);
+  useEffect(() => {
+    if (newestId !== lastShown.current) list.current.scrollToEnd({ animated: false });
+    lastShown.current = newestId;
+  }, [newestId]);
+
+  return (
+    <PagedList
+      ref={list}
+      items={rows}
+      query={{ error: log.error, loading: log.loading }}
+      renderItem={(row) => (row.day ? <DayDivider day={row.day} /> : <EntryBubble entry={row} />)}
+      getItemType={rowType}
+      header={rows.length > 0 && <LogStart log={log} />}
+      empty={{ icon: MessagesSquare, title: t('empty.title'), message: canEdit && t('empty.message') }}
+      maintainVisibleContentPosition={OPEN_AT_END}
+      onStartReached={() => hasMore && !loadingMore && loadMore()}
+      onStartReachedThreshold={1}
+      clearDisc={canEdit}
+    />
+  );
+}
+
+export function ConversationSegment({ file, canEdit }) {
+  const { t } = useTranslation('conversation');
+  const navigation = useNavigation();
+  return (
+    <>
+      <Log leadId={file.id} canEdit={canEdit} />
+      {canEdit && <AddDisc label={t('add')} onPress={() => navigation.navigate('EntryForm', { lead_id: file.id })} />}
+    </>
+  );
+}
+
+const Day = styled(Inline)`
+  padding: 4px 0px;
+`;
+
+const Start = styled.View`
+  justify-content: center;
+  min-height: ${({ theme }) => theme.target}px;
+`;

@@ -1,0 +1,74 @@
+import { fullName, LIMITS, noteSchema } from '@admissions/rules';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { Banner, FormScreen, MultilineField } from '../../components';
+import { useLeadFile } from '../../hooks/useLeadFile';
+import { useQueuedWrites } from '../../hooks/useQueuedWrites';
+import { useSession } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
+import { EditFrame } from '../Editing/EditFrame';
+import { useEdit } from '../Editing/useEdit';
+import { useChangeBlocker } from '../Unsent/useChangeBlocker';
+
+function NoteForm({ isShared, body = '', ...form }) {
+  const { t } = useTranslation('notes');
+  const { user } = useSession();
+  return (
+    <FormScreen schema={noteSchema} initialValues={{ body }} {...form}>
+      {isShared ? (
+        <Banner tone="info" icon={Landmark} message={t(user.role === 'institution' ? 'readers.agency' : 'readers.institution')} />
+      ) : (
+        <Banner tone="neutral" icon={Lock} message={t('readers.private')} />
+      )}
+      <MultilineField autoFocus name="body" label={t('one')} limit={LIMITS.longText} />
+    </FormScreen>
+  );
+}
+
+function NewNote({ place, onSaved }) {
+  const { t } = useTranslation('notes');
+  const { user } = useSession();
+  const { createNote } = useQueuedWrites();
+  const { create } = useWrite();
+  const offlineReason = useChangeBlocker();
+  const isInstitution = user.role === 'institution';
+  const { data: lead } = useLeadFile(isInstitution ? null : place.lead_id);
+  const save = isInstitution ? (note) => create('/notes', note) : createNote;
+  return (
+    <NoteForm
+      title={t('new')}
+      subtitle={lead && fullName(lead)}
+      isShared={Boolean(place.application_id)}
+      disabledReason={isInstitution ? offlineReason : undefined}
+      onSubmit={({ body }) => save({ ...place, body })}
+      onSaved={onSaved}
+    />
+  );
+}
+
+function EditNote({ note, onSaved }) {
+  const { t } = useTranslation('notes');
+  const saveEdit = useEdit({ path: `/notes/${note.id}`, record: note, fields: { body: { label: t('one') } } });
+  return (
+    <NoteForm
+      title={t('edit')}
+      body={note.body}
+      isShared={Boolean(note.application_id)}
+      disabledReason={useChangeBlocker()}
+      onSubmit={saveEdit}
+      onSaved={onSaved}
+    />
+  );
+}
+
+export function NoteFormScreen({ navigation, route: { params: { id, lead_id, application_id } = {} } }) {
+  const { t } = useTranslation('notes');
+  const close = () => navigation.goBack();
+  if (!id) return <NewNote place={{ lead_id, application_id }} onSaved={close} />;
+  return (
+    <EditFrame path={`/notes/${id}`} title={t('edit')}>
+      {(note) => <EditNote note={note} onSaved={close} />}
+    </EditFrame>
+  );
+}

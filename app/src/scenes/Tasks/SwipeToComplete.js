@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import { Icon, Label } from '../../components';
+
+const THRESHOLD = 80;
+const FILL = { flex: 1 };
+
+/** Both sides' panels lie under the whole card, so each shows only while the card is pulled its way. */
+function Reveal({ pull, side }) {
+  const { t } = useTranslation();
+  const shown = useAnimatedStyle(() => ({ opacity: pull.value * side > 0 ? 1 : 0 }));
+  return (
+    <Animated.View aria-hidden style={[FILL, shown]}>
+      <Panel $side={side}>
+        <Icon icon={Check} tone="onPrimary" />
+        <Label tone="onPrimary">{t('done')}</Label>
+      </Panel>
+    </Animated.View>
+  );
+}
+
+const revealLeft = (_progress, pull) => <Reveal pull={pull} side={1} />;
+const revealRight = (_progress, pull) => <Reveal pull={pull} side={-1} />;
+
+/** Either direction completes, so that either thumb can. */
+export function SwipeToComplete({ onComplete, children }) {
+  const row = useRef(null);
+  async function complete() {
+    await onComplete();
+    // The row is still here if the completion could not be stored.
+    row.current?.close();
+  }
+  return (
+    <Swipeable
+      ref={row}
+      renderLeftActions={revealLeft}
+      renderRightActions={revealRight}
+      leftThreshold={THRESHOLD}
+      rightThreshold={THRESHOLD}
+      onSwipeableWillOpen={complete}>
+      {children}
+    </Swipeable>
+  );
+}
+
+const Panel = styled.View`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  justify-content: ${({ $side }) => ($side > 0 ? 'flex-start' : 'flex-end')};
+  gap: 6px;
+  padding: 0px 20px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  background-color: ${({ theme }) => theme.colors.primary};
+`;

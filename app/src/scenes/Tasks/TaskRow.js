@@ -1,0 +1,62 @@
+import { dueChoices, taskGroup } from '@admissions/rules';
+import { useNavigation } from '@react-navigation/native';
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Card, Checkbox, Fill, IconButton, Inline, Strong, Subline } from '../../components';
+import { DateColumn } from './DateColumn';
+import { SwipeToComplete } from './SwipeToComplete';
+import { TaskTags } from './TaskTags';
+import { useTaskActions } from './useTaskActions';
+
+const DATE_TONES = { overdue: 'danger', today: 'primary', upcoming: 'primary', done: 'quiet' };
+
+function OneTask({ task, hideStudent }) {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
+  const group = taskGroup(task, new Date());
+  const inSwipeRow = mayChange && !task.done;
+  const { title } = task;
+
+  const controls = mayChange && (
+    <>
+      <Checkbox hideLabel inSwipeRow={inSwipeRow} label={t('doneBox', { title })} value={task.done} onChange={toggleDone} />
+      {(group === 'today' || group === 'overdue') && (
+        <IconButton
+          inSwipeRow
+          icon={CalendarArrowUp}
+          tone="quiet"
+          size={20}
+          label={t('toTomorrow', { title })}
+          disabledReason={blocker}
+          onPress={() => moveTo(dueChoices(new Date(), task.due_at).tomorrow)}
+        />
+      )}
+    </>
+  );
+
+  const card = (
+    <Card testID="task-row" inSwipeRow={inSwipeRow} trailing={controls} onPress={() => navigation.navigate('Task', { id: task.id })}>
+      <Inline gap={14}>
+        <DateColumn at={task.due_at} tone={DATE_TONES[group]} />
+        <Fill gap={4}>
+          <TaskTitle tone={task.done ? 'quiet' : 'text'} $done={task.done} numberOfLines={3}>
+            {title}
+          </TaskTitle>
+          {!hideStudent && Boolean(task.lead_name) && <Subline numberOfLines={1}>{task.lead_name}</Subline>}
+          <TaskTags task={task} isOwn={isOwn} />
+        </Fill>
+      </Inline>
+    </Card>
+  );
+
+  return inSwipeRow ? <SwipeToComplete onComplete={toggleDone}>{card}</SwipeToComplete> : card;
+}
+
+/** Keyed, because a list that recycled the row would hand one task's swipe to another. */
+export const TaskRow = (props) => <OneTask key={props.task.id} {...props} />;
+
+const TaskTitle = styled(Strong)`
+  text-decoration-line: ${({ $done }) => ($done ? 'line-through' : 'none')};
+`;
