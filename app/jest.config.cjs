@@ -16,6 +16,7 @@ const COMPILED = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.js'],
   moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucide}/icons/$1.js` },
