@@ -5,6 +5,7 @@ import { browserApp } from './controllers/browserApp.js';
 import { routes } from './controllers/index.js';
 import { mountRoute } from './controllers/mount.js';
 import { answerFailure, refuseUnknownRoute } from './middleware/failures.js';
+import { httpsOnly } from './middleware/httpsOnly.js';
 
 // A URL can hold a searched name or a link's token, so the log names the route instead.
 morgan.token('route', (request) => request.route?.path ?? '-');
@@ -23,11 +24,13 @@ function noStore(_request, response, next) {
   next();
 }
 
-export function buildApp({ logRequests, standIn }) {
+export function buildApp({ logRequests, standIn, trustedProxies }) {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', trustedProxies ?? false);
   if (logRequests) app.use(morgan(':date[iso] :method :route :status :response-time ms'));
   app.use(helmet({ contentSecurityPolicy }));
+  if (trustedProxies) app.use(httpsOnly);
   app.use('/app', browserApp());
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use(noStore);

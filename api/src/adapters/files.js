@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
 import { clock } from '../clock.js';
 import { rows, sql } from '../db/query.js';
 import { afterCommit } from '../db/transaction.js';
+import { makePrivateFolder, OWNER_ONLY, syncToDisk } from '../disk.js';
 import { settings } from '../settings.js';
 
 // A stored file is loose, and will be swept, except while a document holds it. So a crash at any point orphans nothing for good.
@@ -17,13 +18,6 @@ const SWEEP_BATCH = 500;
 export const documentsFolder = () => path.join(settings.dataDir, 'documents');
 
 export const placeOf = (filePath) => path.join(documentsFolder(), path.basename(filePath));
-
-async function syncFolder() {
-  // Windows cannot open a folder, and needs no such step.
-  if (process.platform === 'win32') return;
-  const folder = await open(documentsFolder());
-  await folder.sync().finally(() => folder.close());
-}
 
 async function removeFiles(filePaths) {
   for (const filePath of filePaths) await rm(placeOf(filePath), { force: true });
@@ -40,14 +34,14 @@ export const discardIfLoose = async (filePath) => removeFiles(await looseFiles(s
 /** Writes a stream, or a list of buffers, under a random name. Once it resolves, the bytes would outlast a power cut. */
 export async function storeFile(source, { signal } = {}) {
   const file_path = randomBytes(16).toString('hex');
-  await mkdir(documentsFolder(), { recursive: true, mode: 0o700 });
+  await makePrivateFolder(documentsFolder());
   await rows(sql`insert into loose_files (file_path, remove_at) values (${file_path}, ${new Date(+clock.now() + LONGER_THAN_ANY_UPLOAD_MS)})`);
-  const target = createWriteStream(placeOf(file_path), { flags: 'wx', mode: 0o600, flush: true });
+  const target = createWriteStream(placeOf(file_path), { flags: 'wx', mode: OWNER_ONLY.file, flush: true });
   const closed = new Promise((resolve) => target.once('close', resolve));
   try {
     await pipeline(source, target, { signal });
     await closed;
-    await syncFolder();
+    await syncToDisk(documentsFolder(), { folder: true });
     return { file_path, size_bytes: target.bytesWritten };
   } catch (error) {
     target.destroy();

@@ -1,9 +1,12 @@
 import { Server } from 'socket.io';
 import { liveHints } from '../adapters/live.js';
+import { joinOtherProcesses } from '../adapters/otherProcesses.js';
 import { authenticate, usersBySession } from '../domain/access/sessions.js';
 import { covers, leadScope } from '../domain/visibility.js';
 import { logFailure } from '../log.js';
 import { Refusal } from '../refusal.js';
+
+const RECHECK_MS = 5000;
 
 const userRoom = (id) => `user ${id}`;
 const scopeRoom = (scope) => `leads ${JSON.stringify(scope)}`;
@@ -26,18 +29,23 @@ const DELIVERIES = {
   account: { rooms: ({ user_id }) => [userRoom(user_id)], deliver: joinRooms },
 };
 
-/** Rooms only narrow the search. Each listener's session and account are read again before it is told anything. */
-async function deliverHere(io, hint) {
-  const { rooms, deliver } = DELIVERIES[hint.type];
-  const ids = new Set(rooms(hint).flatMap((room) => [...(io.sockets.adapter.rooms.get(room) ?? [])]));
-  const sockets = [...ids].map((id) => io.sockets.sockets.get(id)).filter(Boolean);
+/** Reads each socket's session and account again, and closes those that no longer hold. */
+async function withLiveUsers(sockets, act) {
   if (!sockets.length) return;
   const users = await usersBySession(sockets.map((socket) => socket.data.sessionId));
   for (const socket of sockets) {
     const user = users.get(socket.data.sessionId);
-    if (user) deliver(socket, user, hint);
-    else socket.disconnect(true);
+    if (!user) socket.disconnect(true);
+    else if (socket.connected) act(socket, user);
   }
+}
+
+/** Rooms only narrow the search. Who is told is decided from the account as it is now. */
+async function deliverHere(io, hint) {
+  const { rooms, deliver } = DELIVERIES[hint.type];
+  const ids = new Set(rooms(hint).flatMap((room) => [...(io.sockets.adapter.rooms.get(room) ?? [])]));
+  const sockets = [...ids].map((id) => io.sockets.sockets.get(id)).filter(Boolean);
+  await withLiveUsers(sockets, (socket, user) => deliver(socket, user, hint));
 }
 
 async function admit(socket, next) {
@@ -51,17 +59,27 @@ async function admit(socket, next) {
   }
 }
 
-export function openSocketServer(httpServer, { isOffline }) {
-  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096, allowRequest: (_request, answer) => answer(null, !isOffline()) });
-  const onHint = (hint) => {
-    if (!isOffline()) deliverHere(io, hint).catch((error) => logFailure('A live update', error));
-  };
+/** Each process tells its own sockets. With `databaseUrl`, the processes share their hints. */
+export function openSocketServer(httpServer, { isOffline, isSecure, databaseUrl }) {
+  const allowRequest = (request, answer) => answer(null, !isOffline() && isSecure(request));
+  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096, allowRequest });
+  const logLiveFailure = (error) => logFailure('A live update', error);
+  const tellSockets = (hint) => isOffline() || deliverHere(io, hint).catch(logLiveFailure);
+  const others = databaseUrl ? joinOtherProcesses(io, databaseUrl, tellSockets) : undefined;
+  function onHint(hint) {
+    tellSockets(hint);
+    others?.share(hint);
+  }
   io.use(admit);
   io.on('connection', (socket) => joinRooms(socket, socket.data.user));
   liveHints.on('hint', onHint);
+  // A hint from another process can be lost, and a session can lapse with none.
+  const recheck = setInterval(() => withLiveUsers([...io.sockets.sockets.values()], joinRooms).catch(logLiveFailure), RECHECK_MS);
 
   return function closeSockets() {
+    clearInterval(recheck);
     liveHints.off('hint', onHint);
+    others?.leave();
     io.engine.close();
   };
 }

@@ -1,5 +1,7 @@
 import { sweepLooseFiles } from '../adapters/files.js';
 import { dropSpentAttempts } from '../adapters/rateLimits.js';
+import { dropAbandonedStaging } from '../backup/staging.js';
+import { keepUpEmbedded, vacuumEmbedded } from '../db/upkeep.js';
 import { dropExpiredLinks } from '../domain/access/links.js';
 import { dropIdleSessions } from '../domain/access/sessions.js';
 import { eraseLapsedLeads } from '../domain/admin/erasure.js';
@@ -14,6 +16,9 @@ export const jobs = [
   { name: 'reminders', everySeconds: 5, run: raiseDueReminders },
   { name: 'loose-files', everySeconds: 600, run: sweepLooseFiles },
   { name: 'removed-leads', everySeconds: HOUR, run: eraseLapsedLeads },
+  { name: 'embedded-upkeep', everySeconds: 30, run: keepUpEmbedded },
+  { name: 'embedded-vacuum', everySeconds: 24 * HOUR, run: vacuumEmbedded },
+  { name: 'abandoned-staging', everySeconds: HOUR, run: dropAbandonedStaging },
   { name: 'idle-sessions', everySeconds: HOUR, run: dropIdleSessions },
   { name: 'expired-links', everySeconds: HOUR, run: dropExpiredLinks },
   { name: 'spent-attempts', everySeconds: HOUR, run: dropSpentAttempts },

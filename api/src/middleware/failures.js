@@ -1,18 +1,20 @@
 import { finished } from 'node:stream';
-import { ConnectionError } from 'sequelize';
 import { LIMITS } from '#rules';
+import { isOutage } from '../db/outage.js';
 import { logFailure } from '../log.js';
 import { idTaken, invalid, notAvailable, Refusal } from '../refusal.js';
 
 const UNIQUE_VIOLATION = '23505';
+const DISK_FULL = '53100';
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error instanceof URIError) return notAvailable();
   if (error.type === 'entity.too.large') return new Refusal('too_large', `A request may hold at most ${LIMITS.jsonBytes / 1024} KB.`);
   if (error.expose && error.status < 500) return invalid({ body: 'Send the request as JSON in UTF-8.' });
-  if (error instanceof ConnectionError) return new Refusal('unavailable', 'The server cannot reach its database. Try again shortly.');
+  if (isOutage(error)) return new Refusal('unavailable', 'The server cannot reach its database. Try again shortly.');
   const cause = error.original ?? error;
+  if (cause.code === DISK_FULL) return new Refusal('storage_full', 'The server has no room left. Nothing was saved. Tell your administrator.');
   return cause.code === UNIQUE_VIOLATION && cause.constraint?.endsWith('_pkey') ? idTaken() : null;
 }
 
@@ -20,7 +22,8 @@ export const refuseUnknownRoute = (_request, _response, next) => next(notAvailab
 
 export function answerFailure(error, request, response, _next) {
   const refusal = asRefusal(error);
-  if (!refusal) logFailure(`${request.method} ${request.route?.path ?? 'request'}`, error);
+  const isServerFault = !refusal || (refusal !== error && refusal.status >= 500);
+  if (isServerFault) logFailure(`${request.method} ${request.route?.path ?? 'request'}`, error);
   if (response.headersSent) return response.destroy();
   if (!refusal) return response.status(500).json({ ok: false, code: 'server_error', error: 'Something went wrong on the server. Try again.' });
   const answer = { ok: false, code: refusal.code, error: refusal.message, ...refusal.extra };

@@ -4,7 +4,7 @@ import { invalid, Refusal } from '../refusal.js';
 
 const FIELD_LIMITS = { files: 1, fields: 16, parts: 17, fieldSize: 4096, fieldNestingDepth: 0 };
 const ROOM_FOR_FIELDS = 128 * 1024;
-const DISK_FULL = ['ENOSPC', 'EDQUOT'];
+const DISK_FULL = ['ENOSPC', 'EDQUOT', 'EFBIG'];
 
 /**
  * Reads a multipart request whose part `file` goes to `take(stream, { fields, name, signal })`, and resolves with what that gives.

@@ -3,10 +3,17 @@ import { hashPassword } from '../adapters/passwords.js';
 import { firstRow, rows, sql } from '../db/query.js';
 import { inTransaction } from '../db/transaction.js';
 import { Organisation, User } from '../models/index.js';
+import { SetupError } from '../setupError.js';
 import { createSampleAccounts, SAMPLE_ACCOUNTS, sampleEmail } from './accounts.js';
 import { createSampleCaseload } from './caseload.js';
 
-export const isSampleDatabase = async () => Boolean(await firstRow(sql`select true from workspace_facts where name = 'sample'`));
+const isSampleDatabase = async () => Boolean(await firstRow(sql`select true from workspace_facts where name = 'sample'`));
+
+/** The sample's accounts are public knowledge, so its database must never grow into a real one. */
+export async function refuseSampleDatabase() {
+  if (await isSampleDatabase())
+    throw new SetupError('This database holds the sample, which is served only with --sample. For real work use another DATA_DIR or DATABASE_URL.');
+}
 
 /** Fills an empty database and marks it as a sample. Gives the password that the sample accounts now have. */
 export async function prepareSample(password) {
@@ -16,7 +23,7 @@ export async function prepareSample(password) {
     await rows(sql`select pg_advisory_xact_lock(hashtext('sample'))`);
     if (!(await isSampleDatabase())) {
       if (await Organisation.count())
-        throw new Error('This database holds real data, so --sample will not touch it. Use another DATA_DIR or DATABASE_URL.');
+        throw new SetupError('This database holds real data, so --sample will not touch it. Use another DATA_DIR or DATABASE_URL.');
       await createSampleCaseload(await createSampleAccounts());
       await rows(sql`insert into workspace_facts (name, value) values ('sample', 'true')`);
     }
