@@ -16,7 +16,8 @@ function listeningPool(connectionString) {
     query: async (text, values) => ({ rows: isClosed ? [] : await rows({ text, values }) }),
     async connect() {
       client = new pg.Client({ connectionString, ...CLIENT_OPTIONS, keepAliveInitialDelayMillis: 10000 });
-      client.on('error', logRelayFailure).release = () => {};
+      client.release = () => {};
+      client.on('error', (error) => isClosed || logRelayFailure(error));
       const failure = await client.connect().then(() => undefined, Object);
       // The adapter tries again after any outcome, even once it is closed.
       if (isClosed) return NEVER;
