@@ -29,3 +29,5 @@ export class RequestError extends Error {
 
 /** An error that the app raises itself, such as `offline`. */
 export const localError = (code) => new RequestError({ status: 0, code, message: i18next.t(`unsent:errors.${code}`) });
+
+export const asStorageError = (error) => (error instanceof RequestError ? error : localError('not_stored'));

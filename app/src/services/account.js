@@ -11,9 +11,13 @@ import { openRecentItems } from './recentItems';
 import { localError } from './RequestError';
 import { openVault } from './storage/vault';
 
+/** Clearing out old reads parses them all, so it keeps out of the way of the first screens. */
+const TIDY_AFTER_MS = 60_000;
+
 /** Everything that belongs to one signed-in account. Once closed, it sends and stores nothing more. */
 export async function openAccount({ token, user, savedData }, { currentUser, recheckUser, onSessionEnded }) {
   let closed = false;
+  let tidying;
 
   /** Runs `send` with this account's token, and ends the session if the server says it is over. */
   async function authorised(send) {
@@ -33,7 +37,7 @@ export async function openAccount({ token, user, savedData }, { currentUser, rec
   const keepsCaseload = () => currentUser()?.role === 'counsellor';
   const announceChange = () => live.refreshAll();
 
-  const vault = await openVault(savedData.name, savedData.key);
+  const vault = await openVault(savedData);
   const savedReads = createSavedReads(vault);
   const [recent, outbox] = await Promise.all([
     openRecentItems(vault),
@@ -62,11 +66,12 @@ export async function openAccount({ token, user, savedData }, { currentUser, rec
     push,
     start() {
       live.start();
-      savedReads.forgetOld().catch(() => {});
+      tidying = setTimeout(() => savedReads.forgetOld().catch(() => {}), TIDY_AFTER_MS);
     },
     async close() {
       closed = true;
       live.stop();
+      clearTimeout(tidying);
       await Promise.all([outbox.close(), vault.close()]);
     },
   };

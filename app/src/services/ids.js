@@ -4,7 +4,10 @@ import { v4 } from 'uuid';
 export const newId = () => v4();
 
 /** 32 random ASCII characters: the size of an AES-256 key, in the only form that MMKV takes. */
-export const newEncryptionKey = () => String.fromCharCode(...globalThis.crypto.getRandomValues(new Uint8Array(32)).map((byte) => 48 + (byte % 64)));
+const newEncryptionKey = () => String.fromCharCode(...globalThis.crypto.getRandomValues(new Uint8Array(32)).map((byte) => 48 + (byte % 64)));
+
+/** A vault's name is kept with its key. If the keystore is ever wiped, the app starts a new vault and is not stuck at one it cannot read. */
+export const newVaultSecret = (prefix) => ({ name: prefix + newId(), key: newEncryptionKey() });
 
 let lastTick = 0;
 

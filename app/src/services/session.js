@@ -1,10 +1,11 @@
 import { openAccount } from './account';
 import { clearTemporaryFiles } from './device/files';
 import { request } from './http';
-import { newEncryptionKey, newId } from './ids';
+import { newVaultSecret } from './ids';
 import { watchNetwork } from './network';
 import { createObservable } from './observable';
 import { queryClient } from './queries';
+import { asStorageError } from './RequestError';
 import { sessionSecrets } from './storage/keystore';
 import { preferences } from './storage/preferences';
 import { deleteVaults } from './storage/vault';
@@ -80,9 +81,12 @@ export async function signIn({ email, password, portal = session.get().portal })
   await inTurn(async () => {
     await close(session.get().account, null);
     await deleteVaults(SAVED_DATA);
-    const stored = { token: data.token, user: data.user, savedData: { name: SAVED_DATA + newId(), key: newEncryptionKey() } };
+    const stored = { token: data.token, user: data.user, savedData: newVaultSecret(SAVED_DATA) };
     await sessionSecrets.set('session', JSON.stringify(stored));
     await open(stored);
+  }).catch(async (error) => {
+    await sessionSecrets.remove('session').catch(() => {});
+    throw asStorageError(error);
   });
   return data.user;
 }

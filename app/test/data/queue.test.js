@@ -117,7 +117,7 @@ describe('replaying', () => {
   });
 
   test('an item of a format that this app does not know stays on disk, unsent', async () => {
-    const { values } = globalThis.fakeDisk.stores.get(`outbox-${api.user.id}`);
+    const [, { values }] = [...globalThis.fakeDisk.stores].find(([name]) => name.startsWith('outbox-'));
     values.set('item:future', JSON.stringify({ version: 2, id: 'future' }));
     await phone.restart();
     await note('Of today');

@@ -99,7 +99,7 @@ test('stores are encrypted under keys from the keychain, and the token is only t
   expect(stores).toHaveLength(2);
   for (const [, { encryptionKey }] of stores) {
     expect(encryptionKey).toHaveLength(32);
-    expect(secrets.some((secret) => secret === encryptionKey || secret.includes(JSON.stringify(encryptionKey)))).toBe(true);
+    expect(secrets.some((secret) => secret.includes(JSON.stringify(encryptionKey)))).toBe(true);
   }
   expect(diskText()).not.toContain(phone.link.log.at(-1).token);
 });
@@ -109,6 +109,15 @@ test('a reinstalled app does not pick up the session that the keychain kept', as
   globalThis.fakeDisk.stores.clear();
   await phone.restart();
   expect(phone.services.session.get().user).toBeNull();
+});
+
+test('a wiped keychain means signing in again, not a phone that cannot', async () => {
+  await phone.signIn('counsellor');
+  globalThis.fakeKeychain.clear();
+  await phone.restart();
+  expect(phone.services.session.get().user).toBeNull();
+  await signInAndSync();
+  expect(phone.saved.leads.size).toBeGreaterThan(0);
 });
 
 test.each([

@@ -1,7 +1,7 @@
-import { newEncryptionKey, newId, nextTick } from '../ids';
+import { newId, newVaultSecret, nextTick } from '../ids';
 import { online } from '../network';
 import { createObservable } from '../observable';
-import { localError, RequestError } from '../RequestError';
+import { asStorageError, localError, RequestError } from '../RequestError';
 import { lastingSecret } from '../storage/keystore';
 import { openVault } from '../storage/vault';
 import { dependantsOf, isEditable } from './kinds';
@@ -17,8 +17,8 @@ const SENT_REMEMBERED = 500;
  * `sent` lists what lately reached the server, so that screens can go on showing it until they have refetched.
  */
 export async function openOutbox({ userId, request, onSent, onChanged }) {
-  const name = `outbox-${userId}`;
-  const vault = await openVault(name, await lastingSecret(name, newEncryptionKey));
+  const secret = await lastingSecret(`outbox-${userId}`, () => JSON.stringify(newVaultSecret('outbox-')));
+  const vault = await openVault(JSON.parse(secret));
   const store = await openItemStore(vault);
   const sent = createObservable([]);
   let answeredSinceRest = false;
@@ -64,7 +64,7 @@ export async function openOutbox({ userId, request, onSent, onChanged }) {
 
   async function storeThenSend(storing) {
     const item = await storing.catch((error) => {
-      throw error instanceof RequestError ? error : localError('not_stored');
+      throw asStorageError(error);
     });
     sender.flush();
     return item;

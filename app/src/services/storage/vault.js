@@ -4,7 +4,7 @@ import { preferences } from './preferences';
 const knownVaults = () => JSON.parse(preferences.get('vaults') ?? '[]');
 
 /** An encrypted store of JSON values, one to a key, so that a read or a write costs the same however much it holds. */
-export async function openVault(name, encryptionKey) {
+export async function openVault({ name, key: encryptionKey }) {
   preferences.set('vaults', JSON.stringify([...new Set([...knownVaults(), name])]));
   let store = createMMKV({ id: name, encryptionKey, encryptionType: 'AES-256', recoveryStrategy: 'recover-on-error' });
   const turns = {};

@@ -1,4 +1,5 @@
 import { deleteDB, openDB } from 'idb';
+import { localError } from '../RequestError';
 
 const TABLE = 'records';
 
@@ -29,7 +30,7 @@ const markInUse = (name) =>
     );
   });
 
-export async function openVault(name, encryptionKey) {
+export async function openVault({ name, key: encryptionKey }) {
   const release = await markInUse(name);
   const [cipher, database] = await Promise.all([
     createCipher(encryptionKey),
@@ -79,6 +80,8 @@ export async function openVault(name, encryptionKey) {
 
 /** Leaves alone any vault that another tab has open. */
 export async function deleteVaults(prefix) {
+  // Each sign-in starts here. Browsers give locks and encryption only to secure pages.
+  if (!window.isSecureContext) throw localError('insecure_page');
   const { held } = await navigator.locks.query();
   const unused = (await indexedDB.databases()).filter(({ name }) => name.startsWith(prefix) && !held.some((lock) => lock.name === `${name}.open`));
   await Promise.all(unused.map(({ name }) => deleteDB(name)));
