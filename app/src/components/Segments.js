@@ -1,13 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
-import { Label } from './Text';
+import { Caption, Label } from './Text';
 import { Touchable } from './Touchable';
 
 const FILL_WIDTH = { flexGrow: 1 };
 
-/** `options` are {value, label, count?}. The pill scrolls when they do not fit, and keeps the chosen one in view. */
-export function Segments({ options, value, onChange, label }) {
+/**
+ * `options` are {value, label, count?}. The pill scrolls when they do not fit, and keeps the chosen one in view.
+ * `stacked` puts each count under its label, where several would not fit on one line.
+ */
+export function Segments({ options, value, onChange, label, stacked }) {
   const scroller = useRef(null);
   const [viewport, setViewport] = useState(0);
   const [widths, setWidths] = useState({});
@@ -47,6 +50,7 @@ export function Segments({ options, value, onChange, label }) {
           <Thumb style={{ left: thumb.x, width: thumb.y }} />
           {options.map((option) => {
             const selected = option.value === value;
+            const tone = selected ? 'onThumb' : 'onHeader';
             return (
               <Option
                 key={option.value}
@@ -55,7 +59,8 @@ export function Segments({ options, value, onChange, label }) {
                 onPress={() => onChange(option.value)}
                 onLayout={(event) => measure(option.value, event)}>
                 <Face $filled={selected && !width}>
-                  <Label tone={selected ? 'onThumb' : 'onHeader'}>{option.count ? `${option.label} ${option.count}` : option.label}</Label>
+                  <Label tone={tone}>{option.count && !stacked ? `${option.label} ${option.count}` : option.label}</Label>
+                  {stacked && <Caption tone={tone}>{option.count ?? ' '}</Caption>}
                 </Face>
               </Option>
             );

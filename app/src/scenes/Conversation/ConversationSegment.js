@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { AddDisc, Button, Caption, Divider, Fill, Inline, PagedList } from '../../components';
 import { useConversation } from '../../hooks/useLeadFile';
+import { useSession } from '../../hooks/useSession';
 import { formatDay } from '../../locales/dates';
 import { EntryBubble } from './EntryBubble';
 import { logRows } from './logRows';
 
-const OPEN_AT_END = { startRenderingFromBottom: true };
+const STAY_AT_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1, animateAutoScrollToBottom: false };
 
 const rowType = (row) => (row.day ? 'day' : 'entry');
 
@@ -40,43 +41,38 @@ function LogStart({ log: { hasMore, loadingMore, loadMore } }) {
   );
 }
 
-function Log({ leadId, canEdit }) {
+export function ConversationSegment({ file, canEdit }) {
   const { t } = useTranslation('conversation');
-  const log = useConversation(leadId);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const log = useConversation(file.id);
   const { items, hasMore, loadingMore, loadMore } = log;
   const rows = useMemo(() => logRows(items, hasMore), [items, hasMore]);
   const list = useRef(null);
 
-  const newestId = items[0]?.id;
-  const lastShown = useRef(newestId);
+  // Her own new entry is brought into view. A colleague's does not pull her away from what she is reading.
+  const ownNewestId = items[0]?.author_id === user.id && items[0].id;
+  const lastShown = useRef(ownNewestId);
   useEffect(() => {
-    if (newestId !== lastShown.current) list.current.scrollToEnd({ animated: false });
-    lastShown.current = newestId;
-  }, [newestId]);
+    if (ownNewestId && ownNewestId !== lastShown.current) list.current.scrollToEnd({ animated: false });
+    lastShown.current = ownNewestId;
+  }, [ownNewestId]);
 
-  return (
-    <PagedList
-      ref={list}
-      items={rows}
-      query={{ error: log.error, loading: log.loading }}
-      renderItem={(row) => (row.day ? <DayDivider day={row.day} /> : <EntryBubble entry={row} />)}
-      getItemType={rowType}
-      header={rows.length > 0 && <LogStart log={log} />}
-      empty={{ icon: MessagesSquare, title: t('empty.title'), message: canEdit && t('empty.message') }}
-      maintainVisibleContentPosition={OPEN_AT_END}
-      onStartReached={() => hasMore && !loadingMore && loadMore()}
-      onStartReachedThreshold={1}
-      clearDisc={canEdit}
-    />
-  );
-}
-
-export function ConversationSegment({ file, canEdit }) {
-  const { t } = useTranslation('conversation');
-  const navigation = useNavigation();
   return (
     <>
-      <Log leadId={file.id} canEdit={canEdit} />
+      <PagedList
+        ref={list}
+        items={rows}
+        query={{ error: log.error, loading: log.loading }}
+        renderItem={(row) => (row.day ? <DayDivider day={row.day} /> : <EntryBubble entry={row} />)}
+        getItemType={rowType}
+        header={Boolean(file.next_cursors.conversation) && <LogStart log={log} />}
+        empty={{ icon: MessagesSquare, title: t('empty.title'), message: canEdit && t('empty.message') }}
+        maintainVisibleContentPosition={STAY_AT_END}
+        onStartReached={() => hasMore && !loadingMore && loadMore()}
+        onStartReachedThreshold={1}
+        clearDisc={canEdit}
+      />
       {canEdit && <AddDisc label={t('add')} onPress={() => navigation.navigate('EntryForm', { lead_id: file.id })} />}
     </>
   );

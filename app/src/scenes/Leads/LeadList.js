@@ -9,6 +9,7 @@ import { AddDisc, Button, Checkbox, PagedList, Screen, SearchPill, useActionMenu
 import { useLeadFilters } from '../../hooks/useLeadFilters';
 import { useLeadList } from '../../hooks/useLeadList';
 import { useSession } from '../../hooks/useSession';
+import { useContact } from '../Contact/useContact';
 import { useOpenLead } from '../Student/useOpenLead';
 import { ActiveFilters, activeFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
@@ -45,6 +46,7 @@ export function LeadList({ frame }) {
   const openLead = useOpenLead(leads.items, leads.hasMore && filters);
   const openMenu = useActionMenu();
   const selection = useSelection();
+  const { contact, sheet: outcomeSheet } = useContact();
   const menu = useMenuEntries(LEAD_MENU, { filters });
   const bulk = useMenuEntries(BULK_ACTIONS, { leads: selection.leads, onDone: selection.end });
   const [isFiltering, setFiltering] = useState(false);
@@ -59,7 +61,14 @@ export function LeadList({ frame }) {
   }, [filters]);
 
   function renderLead(lead) {
-    if (!selection.isOn) return <LeadRow lead={lead} onPress={() => openLead(lead)} trailing={canEdit && <QuickAddButton lead={lead} />} />;
+    if (!selection.isOn)
+      return (
+        <LeadRow
+          lead={lead}
+          onPress={() => openLead(lead)}
+          trailing={canEdit && <QuickAddButton lead={lead} onCall={() => contact(lead, 'call')} />}
+        />
+      );
     const toggle = () => (selection.has(lead) ? selection.remove(lead) : selection.add([lead]));
     return (
       <LeadRow lead={lead} onPress={toggle} leading={<Checkbox hideLabel label={fullName(lead)} value={selection.has(lead)} onChange={toggle} />} />
@@ -101,6 +110,7 @@ export function LeadList({ frame }) {
       <PagedList ref={list} testID="lead-list" query={leads} renderItem={renderLead} empty={empty} keyboardDismissMode="on-drag" clearDisc />
       {canEdit && !selection.isOn && <AddDisc label={t('add')} onPress={addLead} />}
       {isFiltering && <FilterSheet leads={leads.items} onClose={() => setFiltering(false)} />}
+      {outcomeSheet}
       {menu.sheet}
       {bulk.sheet}
     </Screen>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, useActionMenu } from '../../components';
 
 /** Adds a note, a task or a call to a lead without opening its file. */
-export function QuickAddButton({ lead }) {
+export function QuickAddButton({ lead, onCall }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const openMenu = useActionMenu();
@@ -14,6 +14,7 @@ export function QuickAddButton({ lead }) {
     label: t(`quickAdd.${kind}`),
     onPress: () => navigation.navigate(screen, { lead_id: lead.id, ...params }),
   });
-  const actions = [form('note', 'NoteForm'), form('task', 'TaskForm'), form('call', 'EntryForm', { channel: 'call' })];
+  const dial = lead.phone && { label: t('quickAdd.dial'), onPress: onCall };
+  const actions = [dial, form('note', 'NoteForm'), form('task', 'TaskForm'), form('call', 'EntryForm', { channel: 'call' })];
   return <IconButton icon={CirclePlus} size={24} label={t('quickAdd.label', { name })} onPress={() => openMenu({ title: name, actions })} />;
 }

@@ -1,9 +1,9 @@
 import { dueChoices, taskGroup } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import Redo from 'lucide-react-native/icons/redo';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Card, Checkbox, Fill, IconButton, Inline, Strong, Subline } from '../../components';
+import { Caption, Card, Checkbox, Fill, Icon, Inline, Strong, Subline, Touchable } from '../../components';
 import { DateColumn } from './DateColumn';
 import { SwipeToComplete } from './SwipeToComplete';
 import { TaskTags } from './TaskTags';
@@ -20,20 +20,19 @@ function OneTask({ task, hideStudent }) {
   const { title } = task;
 
   const controls = mayChange && (
-    <>
+    <Controls>
       <Checkbox hideLabel inSwipeRow={inSwipeRow} label={t('doneBox', { title })} value={task.done} onChange={toggleDone} />
       {(group === 'today' || group === 'overdue') && (
-        <IconButton
+        <Postpone
           inSwipeRow
-          icon={CalendarArrowUp}
-          tone="quiet"
-          size={20}
           label={t('toTomorrow', { title })}
           disabledReason={blocker}
-          onPress={() => moveTo(dueChoices(new Date(), task.due_at).tomorrow)}
-        />
+          onPress={() => moveTo(dueChoices(new Date(), task.due_at).tomorrow)}>
+          <Icon icon={Redo} tone="quiet" size={16} />
+          <PostponeText maxFontSizeMultiplier={1.2}>{t('due.tomorrow')}</PostponeText>
+        </Postpone>
       )}
-    </>
+    </Controls>
   );
 
   const card = (
@@ -59,4 +58,19 @@ export const TaskRow = (props) => <OneTask key={props.task.id} {...props} />;
 
 const TaskTitle = styled(Strong)`
   text-decoration-line: ${({ $done }) => ($done ? 'line-through' : 'none')};
+`;
+
+const Controls = styled.View`
+  align-items: center;
+  min-width: 60px;
+`;
+
+const Postpone = styled(Touchable)`
+  align-items: center;
+  min-height: ${({ theme }) => theme.target}px;
+`;
+
+const PostponeText = styled(Caption)`
+  font-size: 11px;
+  line-height: 15px;
 `;

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -22,6 +23,7 @@ import {
   showToast,
   Stack,
 } from '../../components';
+import { useRecentItems } from '../../hooks/useRecentItems';
 import { useTask } from '../../hooks/useTasks';
 import { useWrite } from '../../hooks/useWrite';
 import { formatDateTime } from '../../locales/dates';
@@ -51,7 +53,12 @@ function TaskDetail({ task, refresh, navigation }) {
   const { t } = useTranslation('tasks');
   const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
   const { write } = useWrite();
+  const { open } = useRecentItems();
   const group = taskGroup(task, new Date());
+
+  useEffect(() => {
+    open({ record_type: 'task', record_id: task.id, title: task.title });
+  }, [open, task.id, task.title]);
 
   async function remove() {
     if (!(await confirm({ title: t('deleteTitle'), message: task.title, confirmLabel: t('common:delete'), danger: true }))) return;

@@ -32,7 +32,9 @@ export function TasksScreen({ navigation, route: { params = {} } }) {
     counts.overdue > 0 && { label: t('seeOverdue', { count: counts.overdue }), onPress: () => showGroup('overdue') };
 
   return (
-    <Screen title={t(isTeam ? 'teamTitle' : 'title')} header={<Segments label={t('groups')} options={groups} value={group} onChange={showGroup} />}>
+    <Screen
+      title={t(isTeam ? 'teamTitle' : 'title')}
+      header={<Segments stacked label={t('groups')} options={groups} value={group} onChange={showGroup} />}>
       {isTeam && <TeamFilter {...filters} onChange={navigation.setParams} />}
       <PagedList
         key={`${group} ${filters.assignee} ${filters.org_id}`}
