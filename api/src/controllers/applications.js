@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { applicationSchema, choice, optional, recordId, shortText, stageEventSchema, STAGES } from '#rules';
 import { pageFields } from '../db/paging.js';
-import { listApplications, readApplication } from '../domain/casework/applicationList.js';
+import { readApplication } from '../domain/casework/applicationList.js';
 import { addStageEvent, createApplication, deleteApplication, editApplication, listStageEvents } from '../domain/casework/applications.js';
+import { countApplications, listCases, readInsights } from '../domain/casework/insights.js';
 import { createFields, editFields, unchangeable } from '../middleware/input.js';
 import { DONE } from './mount.js';
 
@@ -20,10 +21,25 @@ export const applicationRoutes = [
   {
     method: 'get',
     path: '/applications',
-    summary: 'List applications, or the cases of an institution. The first page has counts by stage.',
+    summary: "List applications, or the cases of an institution. The first page has counts by stage, and an institution's also its insights.",
     access: 'read_cases',
     query: z.object({ ...filters, ...pageFields }),
-    handle: ({ user, query }) => listApplications(user, query),
+    handle: ({ user, query }) => listCases(user, query),
+  },
+  {
+    method: 'get',
+    path: '/applications/counts',
+    summary: 'Count the applications that match the filters, by stage, intake and institution',
+    access: 'read_leads',
+    query: z.object(filters),
+    handle: async ({ user, query }) => ({ data: await countApplications(user, query) }),
+  },
+  {
+    method: 'get',
+    path: '/insights',
+    summary: "An institution's cases, counted by stage and by intake",
+    access: 'follow_cases',
+    handle: async ({ user }) => ({ data: await readInsights(user) }),
   },
   {
     method: 'post',

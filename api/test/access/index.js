@@ -2,6 +2,7 @@ import { adminAccess } from './admin.js';
 import { coreAccess } from './core.js';
 import { syncAccess } from './sync.js';
 import { documentAccess } from './documents.js';
+import { insightAccess } from './insights.js';
 
 /**
  * For each route: [who may call it, how to prepare a call that would succeed, options].
@@ -13,4 +14,5 @@ export const ACCESS_TABLE = {
   ...syncAccess,
   ...adminAccess,
   ...documentAccess,
+  ...insightAccess,
 };

@@ -25,7 +25,7 @@ export async function readApplication(user, id) {
   throw notAvailable();
 }
 
-async function conditionsBesidesStage(user, { q, lead_id, institution_id, intake, owner, org_id }) {
+export async function conditionsBesidesStage(user, { q, lead_id, institution_id, intake, owner, org_id }) {
   const isInstitution = user.role === 'institution';
   if (isInstitution && (lead_id || owner || org_id)) throw forbidden('Cases cannot be filtered by lead, owner or agency.');
   return allOf(
