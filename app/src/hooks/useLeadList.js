@@ -1,20 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { findLeads, suggestionsFrom, withNewLeads } from '../services/caseload/views';
 import { recordsOf } from '../services/outbox/changes';
 import { useChanges } from './reading/useAccount';
 import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
 import { listStatusOf, useServerList, useServerRecord } from './reading/useServerRead';
-
-const TYPING_PAUSE_MS = 200;
-
-function useAfterPause(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text && settled;
-}
+import { useAfterPause } from './useAfterPause';
 
 /** Saved leads answer each keystroke at once; the server is asked when typing pauses. */
 export function useLeadList(givenFilters = {}) {

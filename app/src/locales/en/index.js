@@ -1,11 +1,13 @@
 // One namespace a file, in alphabetical order.
 export { default as access } from './access.json';
+export { default as applications } from './applications.json';
 export { default as common } from './common.json';
 export { default as contact } from './contact.json';
 export { default as conversation } from './conversation.json';
 export { default as duplicates } from './duplicates.json';
 export { default as editing } from './editing.json';
 export { default as handover } from './handover.json';
+export { default as institution } from './institution.json';
 export { default as leads } from './leads.json';
 export { default as more } from './more.json';
 export { default as notes } from './notes.json';

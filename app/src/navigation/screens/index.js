@@ -1,6 +1,7 @@
 // One list of screens an area, in alphabetical order.
 export { accessScreens } from './access';
 export { adminScreens } from './admin';
+export { applicationScreens } from './applications';
 export { leadScreens } from './leads';
 export { noteScreens } from './notes';
 export { notificationScreens } from './notifications';

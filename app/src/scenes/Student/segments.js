@@ -1,3 +1,4 @@
+import { ApplicationsSegment } from '../Applications/ApplicationsSegment';
 import { ConversationSegment } from '../Conversation/ConversationSegment';
 import { NotesSegment } from '../Notes/NotesSegment';
 import { TasksSegment } from '../Tasks/TasksSegment';
@@ -7,7 +8,7 @@ import { ProfileSegment } from './ProfileSegment';
 /** The parts of a student's file, in order. Each takes `{ file, canEdit }` and owns its scrolling list and add disc. */
 export const SEGMENTS = {
   profile: ProfileSegment,
-
+  applications: ApplicationsSegment,
   tasks: TasksSegment,
   notes: NotesSegment,
 

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { ReadValue } from '../../components';
+import { wordFor } from '../../locales/words';
+import { CaseBody } from '../Applications/CaseBody';
+
+const FIELDS = ['programme', 'intake', 'level', 'student_email', 'student_phone', 'agency_name', 'counsellor_name'];
+
+export function InstitutionCase({ application, user, onRefresh }) {
+  const { t } = useTranslation('institution');
+  const values = { ...application, level: application.level && wordFor('level', application.level) };
+  return (
+    <CaseBody
+      {...{ application, user, onRefresh }}
+      reader={application.agency_name}
+      title={application.student_name}
+      subtitle={application.institution_name}>
+      {FIELDS.map((name) => (
+        <ReadValue key={name} label={t(`fields.${name}`)} value={values[name]} />
+      ))}
+    </CaseBody>
+  );
+}
