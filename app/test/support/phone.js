@@ -21,6 +21,8 @@ function loadServices(apiUrl) {
   jest.resetModules();
   jest.doMock('../../src/services/device/config', () => ({ apiUrl }));
   require('../../src/locales/index');
+  // The cache's five-minute clean-up timers would keep Jest from ending.
+  require('../../src/services/queries').queryClient.setQueryDefaults([], { gcTime: Infinity });
   return {
     ...require('../../src/services/session'),
     ...require('../../src/services/network'),
