@@ -67,6 +67,8 @@ test('a reminder two minutes ahead fires once, and tapping it opens the task', a
 
   await page.evaluate(() => window.notifications[0].onclick());
   await expectTaskOpen(page);
+  await page.evaluate(() => window.notifications[1].onclick());
+  await expect(page.getByRole('heading', { name: 'Invented', level: 1 })).toBeVisible();
 });
 
 test('with notifications refused and no signal, a banner rings a queued task and opens it', async ({ page, context, signIn }) => {

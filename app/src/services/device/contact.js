@@ -1,7 +1,5 @@
 import { openLink } from './links';
 
-export { onReturnToApp } from './links';
-
 // Each answers whether an app took the link.
 export const openDialler = (phone) => openLink(`tel:${phone}`);
 export const openWhatsApp = (phone) => openLink(`https://wa.me/${phone.replace(/\D/g, '')}`);

@@ -2,6 +2,3 @@ import { trigger } from 'react-native-haptic-feedback';
 
 /** Something was completed, such as a task. */
 export const confirmHaptic = () => trigger('notificationSuccess');
-
-/** A gesture passed the point where letting go acts. */
-export const selectionHaptic = () => trigger('selection');

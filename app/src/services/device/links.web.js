@@ -4,8 +4,3 @@ export async function openLink(url) {
   link.click();
   return true;
 }
-
-export function onReturnToApp(callback) {
-  window.addEventListener('focus', callback, { once: true });
-  return () => window.removeEventListener('focus', callback);
-}
