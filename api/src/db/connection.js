@@ -49,7 +49,13 @@ function connectToPostgres(databaseUrl) {
     // The timeout frees the locks of a server whose machine died within a transaction.
     dialectOptions: { ...CLIENT_OPTIONS, idle_in_transaction_session_timeout: 120000 },
     pool: { max: 10, idle: 60000, acquire: 10000 },
-    hooks: { afterConnect: dropWhenSilent },
+    hooks: {
+      afterConnect(client) {
+        dropWhenSilent(client);
+        // Compiling a query takes longer than any of ours runs.
+        return client.query('set jit = off');
+      },
+    },
   });
 }
 

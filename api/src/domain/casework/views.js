@@ -37,7 +37,8 @@ export const REQUIREMENTS = raw('select r.id, r.seq, r.application_id, r.title, 
 export const APPLICATION_COLUMNS = raw(`a.id, ${STUDENT_NAME} as student_name, a.institution_id, i.name as institution_name, a.programme, a.intake,
   a.stage, ${iso('a.stage_changed_at')}, ${iso('a.updated_at')}, ${iso('a.created_at')}`);
 
-export const APPLICATIONS_FROM = raw('from applications a join leads l on l.id = a.lead_id join institutions i on i.id = a.institution_id');
+// PostgreSQL drops a left join that a query does not use.
+export const APPLICATIONS_FROM = raw('from applications a left join leads l on l.id = a.lead_id left join institutions i on i.id = a.institution_id');
 
 export const APPLICATION_REQUIREMENTS = sql`${asArray(sql`${REQUIREMENTS} where r.application_id = a.id order by r.seq`)} as requirements`;
 export const APPLICATION_TIMELINE = sql`${asArray(sql`${STAGE_EVENTS} where e.application_id = a.id order by e.seq`)} as stage_events`;

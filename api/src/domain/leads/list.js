@@ -35,7 +35,7 @@ export function filterConditions(filters) {
     filters.created_since && sql`l.created_at >= ${filters.created_since}`,
     (filters.priority || filters.open) && IS_OPEN,
     filters.priority && raw(`l.engagement_score >= ${PRIORITY_SCORE}`),
-    filters.needs_owner && sql`l.owner_id in (select id from users where status <> 'active' or role <> 'counsellor')`,
+    filters.needs_owner && sql`l.owner_id = any(array(select id from users where status <> 'active' or role <> 'counsellor'))`,
     filters.never_contacted && NEVER_CONTACTED,
     filters.no_region && sql`l.region_key is null`,
     ...KEYED_FILTERS.map((field) => filters[field] && sql`${raw(`l.${field}_key`)} = ${matchKey(filters[field])}`),
@@ -48,18 +48,26 @@ export const planFor = (user) => (leadScope(user)?.owner_id ? PREPARED : undefin
 
 export function listLeads(user, { limit, cursor, ...filters }) {
   const where = allOf(visibleLeads(user), filterConditions(filters));
-  return page({ select: raw(`select ${LEAD_ROW} from leads l`), where, order: ORDERS[leadSort(filters)] }, { limit, cursor }, planFor(user));
+  const order = ORDERS[leadSort(filters)];
+  // Few leads need an owner, which the planner cannot know. `offset 0` makes it find them first, rather than walk all leads in order.
+  const query = filters.needs_owner
+    ? { select: sql`select ${raw(LEAD_ROW)} from (select * from leads l where ${where} offset 0) l`, order }
+    : { select: raw(`select ${LEAD_ROW} from leads l`), where, order };
+  return page(query, { limit, cursor }, planFor(user));
 }
 
 const SUGGESTED = [...KEYED_FILTERS, 'intake', 'country_interest'];
 const MOST_SUGGESTIONS = 200;
+const LEADS_CONSULTED = 2000;
 
-/** The values in use among the leads that the account sees, commonest first, one spelling of each. */
+/** The values in use among the most recently active leads that the account sees, commonest first, one spelling of each. */
 export async function suggestValues(user) {
   const valuesOf = (field) =>
-    sql`${asArray(sql`select ${raw(field)} as value from leads l where ${visibleLeads(user)} and ${raw(field)} is not null
+    sql`${asArray(sql`select ${raw(field)} as value from recent where ${raw(field)} is not null
       group by 1 order by count(*) desc, 1 limit ${MOST_SUGGESTIONS}`)} as ${raw(field)}`;
-  const found = await firstRow(sql`select ${join(SUGGESTED.map(valuesOf))}`);
+  const found = await firstRow(sql`with recent as (
+      select ${raw(SUGGESTED.join(', '))} from leads l where ${visibleLeads(user)} order by ${ORDERS.activity.by} limit ${LEADS_CONSULTED})
+    select ${join(SUGGESTED.map(valuesOf))}`);
   const oneSpellingEach = (items) => {
     const seen = new Set();
     return items.map(({ value }) => value).filter((value) => !seen.has(matchKey(value)) && seen.add(matchKey(value)));
