@@ -59,6 +59,7 @@ const ABILITIES = {
   work_cases: (user) => user.role === 'institution' || workLeads(user),
   read_tasks: (user) => readLeads(user) || holds(user, 'view_tasks'),
   read_organisations: (user) => holds(user, 'all_orgs') && ACROSS_ORGANISATIONS.some((permission) => holds(user, permission)),
+  read_support: (user) => holds(user, 'all_orgs') && holds(user, 'view_accounts'),
   read_institutions: (user) => readLeads(user) || holds(user, 'manage_institutions'),
 };
 

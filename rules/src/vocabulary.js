@@ -34,6 +34,8 @@ export const AUDIT_KINDS = [
   'permissions_changed',
   'account_activated',
   'account_deactivated',
+  'deletion_requested',
+  'account_erased',
   'leads_reassigned',
   'lead_merged',
   'lead_deleted',

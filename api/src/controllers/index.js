@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts.js';
 import { applicationRoutes } from './applications.js';
+import { assistantRoutes } from './assistant.js';
 import { authRoutes } from './auth.js';
 import { conversationRoutes } from './conversation.js';
 import { handoverRoutes } from './handover.js';
@@ -14,6 +15,7 @@ import { notificationRoutes } from './notifications.js';
 import { organisationRoutes } from './organisations.js';
 import { oversightRoutes } from './oversight.js';
 import { requirementRoutes } from './requirements.js';
+import { supportRoutes } from './support.js';
 import { syncRoutes } from './sync.js';
 import { taskRoutes } from './tasks.js';
 
@@ -22,6 +24,8 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...meRoutes,
+  ...supportRoutes,
+  ...assistantRoutes,
   ...homeRoutes,
   ...handoverRoutes,
   ...leadRoutes,

@@ -2,6 +2,7 @@ import { sweepLooseFiles } from '../adapters/files.js';
 import { dropSpentAttempts } from '../adapters/rateLimits.js';
 import { dropAbandonedStaging } from '../backup/staging.js';
 import { keepUpEmbedded, vacuumEmbedded } from '../db/upkeep.js';
+import { eraseDeletedAccounts } from '../domain/access/deletion.js';
 import { dropExpiredLinks } from '../domain/access/links.js';
 import { dropIdleSessions } from '../domain/access/sessions.js';
 import { eraseLapsedLeads } from '../domain/admin/erasure.js';
@@ -19,6 +20,7 @@ export const jobs = [
   { name: 'embedded-upkeep', everySeconds: 30, run: keepUpEmbedded },
   { name: 'embedded-vacuum', everySeconds: 24 * HOUR, run: vacuumEmbedded },
   { name: 'abandoned-staging', everySeconds: HOUR, run: dropAbandonedStaging },
+  { name: 'deleted-accounts', everySeconds: HOUR, run: eraseDeletedAccounts },
   { name: 'idle-sessions', everySeconds: HOUR, run: dropIdleSessions },
   { name: 'expired-links', everySeconds: HOUR, run: dropExpiredLinks },
   { name: 'spent-attempts', everySeconds: HOUR, run: dropSpentAttempts },

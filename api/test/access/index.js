@@ -1,5 +1,7 @@
 import { adminAccess } from './admin.js';
+import { assistantAccess } from './assistant.js';
 import { coreAccess } from './core.js';
+import { settingsAccess } from './settings.js';
 import { syncAccess } from './sync.js';
 import { documentAccess } from './documents.js';
 import { insightAccess } from './insights.js';
@@ -11,6 +13,8 @@ import { insightAccess } from './insights.js';
  */
 export const ACCESS_TABLE = {
   ...coreAccess,
+  ...settingsAccess,
+  ...assistantAccess,
   ...syncAccess,
   ...adminAccess,
   ...documentAccess,
