@@ -16,7 +16,7 @@ function withChanges(home, changes, scope) {
 
 export function useHome() {
   const { account, user } = useAccount();
-  const { saved, synced, loading } = useSavedData();
+  const { saved, hasTasks, loading } = useSavedData();
   const now = useNow();
 
   function onAnswer({ data, asOf }) {
@@ -26,7 +26,7 @@ export function useHome() {
   }
 
   const read = useServerRecord('/home', { tz: deviceTimeZone() }, { persist: false, onAnswer, ...TIME_SENSITIVE });
-  const source = usePrefersSaved(read) && synced && saved;
+  const source = usePrefersSaved(read) && hasTasks && saved;
   const changes = useChanges(source ? undefined : read.asOf);
 
   const data = useMemo(() => {

@@ -10,17 +10,17 @@ import { useAfterPause } from './useAfterPause';
 export function useLeadList(givenFilters = {}) {
   const filtersText = JSON.stringify(givenFilters);
   const filters = useMemo(() => JSON.parse(filtersText), [filtersText]);
-  const { saved, kept, synced, loading } = useSavedData();
+  const { saved, kept, hasLeads, loading } = useSavedData();
   const now = useNow();
   const q = useAfterPause(filters.q);
   const answer = useServerList('/leads', { ...filters, q }, { persist: !kept, ...TIME_SENSITIVE });
   const read = { ...answer, stale: answer.stale || q !== filters.q };
-  const searchSaved = usePrefersSaved(read) && kept && (synced || Boolean(read.failure));
-  const newerRows = read.answered && !read.stale && read.asOf > saved.sync.asOf ? read.items : undefined;
+  const searchSaved = usePrefersSaved(read) && kept && (hasLeads || Boolean(read.failure));
+  const newerRows = read.answered && !read.stale && read.asOf > saved.syncedAsOf ? read.items : undefined;
 
   const found = useMemo(() => searchSaved && findLeads(saved.leads, filters, now, newerRows), [searchSaved, saved.leads, filters, now, newerRows]);
   // Lost leads are not saved, so finding nothing is believed only when the server cannot be asked.
-  const fromSaved = Boolean(found) && (found.length > 0 || (synced && Boolean(read.failure)));
+  const fromSaved = Boolean(found) && (found.length > 0 || (hasLeads && Boolean(read.failure)));
   const rows = fromSaved ? found : read.items;
   const changes = useChanges(fromSaved ? undefined : (read.asOf ?? 0));
   const items = useMemo(() => withNewLeads(rows, changes, filters), [rows, changes, filters]);

@@ -18,7 +18,7 @@ function useTaskScope({ lead_id, assignee: chosen }) {
 export function useTaskList(filters = {}) {
   const { group, lead_id } = filters;
   const { caseload } = useAccount().account;
-  const { saved, kept, synced, loading } = useSavedData();
+  const { saved, kept, hasTasks, loading } = useSavedData();
   const file = useSavedFile(lead_id);
   const leadIsUnsent = useIsUnsent(lead_id);
   const belongs = useTaskScope(filters);
@@ -26,7 +26,7 @@ export function useTaskList(filters = {}) {
 
   const onAnswer = ({ data, asOf }) => data && caseload.saveTasks(data, asOf);
   const read = useServerList('/tasks', { ...filters, tz: deviceTimeZone() }, { enabled: !leadIsUnsent, persist: !kept, onAnswer, ...TIME_SENSITIVE });
-  const savedTasks = lead_id ? (leadIsUnsent ? NO_TASKS : file?.tasks) : synced && saved.tasks;
+  const savedTasks = lead_id ? (leadIsUnsent ? NO_TASKS : file?.tasks) : hasTasks && saved.tasks;
   const source = usePrefersSaved(read) && savedTasks;
   const changes = useChanges(source ? undefined : (read.asOf ?? 0));
   const listed = read.stale ? NO_TASKS : read.items;
@@ -68,10 +68,10 @@ export function useTask(id) {
 /** A counsellor's own open tasks, saved and queued, with no request. Undefined until they are known. */
 export function useOwnTasks() {
   const { user } = useAccount();
-  const { saved, synced, loading } = useSavedData();
+  const { saved, hasTasks, loading } = useSavedData();
   const changes = useChanges();
   return useMemo(() => {
-    if (loading || (!synced && !recordsOf('task', changes).length)) return undefined;
+    if (loading || (!hasTasks && !recordsOf('task', changes).length)) return undefined;
     return withTaskChanges([...saved.tasks.values()], changes, (task) => task.assignee_id === user.id).filter((task) => !task.done);
-  }, [loading, synced, saved.tasks, changes, user.id]);
+  }, [loading, hasTasks, saved.tasks, changes, user.id]);
 }

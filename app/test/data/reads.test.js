@@ -12,7 +12,7 @@ beforeAll(async () => {
 
 async function signInAndSync() {
   await phone.signIn('counsellor');
-  await eventually(() => expect([phone.saved.sync.asOf > 0, phone.link.openSockets()]).toEqual([true, 1]));
+  await eventually(() => expect([phone.saved.syncedAsOf > 0, phone.link.openSockets()]).toEqual([true, 1]));
 }
 
 async function reopenOffline() {

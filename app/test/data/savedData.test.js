@@ -11,7 +11,7 @@ beforeAll(async () => {
 
 async function signInAndSync(name = 'counsellor') {
   await phone.signIn(name);
-  await eventually(() => expect(phone.saved.sync.asOf).toBeGreaterThan(0));
+  await eventually(() => expect(phone.saved.syncedAsOf).toBeGreaterThan(0));
 }
 
 const ids = (records) => [...records].map(({ id }) => id);

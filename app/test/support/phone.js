@@ -89,9 +89,9 @@ export function setUpPhone() {
       }),
     /** Waits for a sync that began after this call. */
     async sync() {
-      const earlier = Math.max(Date.now(), phone.saved.sync.asOf);
+      const earlier = Math.max(Date.now(), phone.saved.syncedAsOf);
       phone.account.announceChange();
-      await eventually(() => expect(phone.saved.sync.asOf).toBeGreaterThan(earlier));
+      await eventually(() => expect(phone.saved.syncedAsOf).toBeGreaterThan(earlier));
     },
     async wipe() {
       await stopServices?.();

@@ -22,7 +22,7 @@ export function useSavedData() {
   const { account } = useAccount();
   const saved = useObservable(account.caseload.state);
   const kept = account.keepsCaseload();
-  return { saved, kept, loading: kept && !saved.loaded, synced: kept && saved.sync.asOf > 0 };
+  return { saved, kept, loading: kept && !saved.loaded, hasLeads: kept && saved.syncedAsOf > 0, hasTasks: kept && Boolean(saved.tasksRevision) };
 }
 
 /** One saved file: undefined while the disk is read, null if there is none. */

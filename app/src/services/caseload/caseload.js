@@ -2,7 +2,9 @@ import { leadKeys } from '@admissions/rules';
 import { createObservable } from '../observable';
 import { withFileChanges, withTaskChanges } from '../outbox/changes';
 
-const NEVER_SYNCED = { asOf: 0, tasksRevision: null };
+/** `syncedAsOf` is when the last whole sync began. `tasksRevision` is undefined until her tasks have been fetched once. */
+const NOTHING_SAVED = { loaded: false, syncedAsOf: 0, tasksRevision: undefined, leads: new Map(), tasks: new Map(), files: new Map(), attention: [] };
+const VOID_REVISION = 'void';
 
 /** What lists and search need of a file, so that they never have to open one. */
 function rowOf({ applications, tasks, notes, conversation, documents, snapshot, education, counts, next_cursors, ...lead }) {
@@ -22,18 +24,19 @@ const under = (prefix, changes) => changes.map(([id, value]) => [prefix + id, va
  * `sentSince(asOf)` gives her own writes that an answer asked for at `asOf` may have missed.
  */
 export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) {
-  const state = createObservable({ loaded: false, sync: NEVER_SYNCED, leads: new Map(), tasks: new Map(), files: new Map(), attention: [] });
+  const state = createObservable(NOTHING_SAVED);
   const update = (changes) => state.set({ ...state.get(), ...changes });
 
   async function load() {
     const byId = (entries) => new Map(entries.map(([, record]) => [record.id, record]));
-    const [leads, tasks, sync = NEVER_SYNCED, attention = []] = await Promise.all([
+    const [leads, tasks, syncedAsOf = 0, tasksRevision, attention = []] = await Promise.all([
       vault.entries('lead:').then(byId),
       vault.entries('task:').then(byId),
-      vault.get('sync'),
+      vault.get('synced'),
+      vault.get('tasks-revision'),
       vault.get('attention'),
     ]);
-    update({ leads, tasks, sync, attention });
+    update({ leads, tasks, syncedAsOf, tasksRevision, attention });
   }
 
   // The server has all of this, so a store that cannot be read starts empty and is filled again.
@@ -70,12 +73,13 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
   }
 
   /** Any change that does not come from a sync voids the revision, so that the next sync checks it. */
-  async function putTasks(tasks, tasksRevision = null) {
-    const { tasks: saved, sync } = state.get();
+  async function putTasks(tasks, syncedRevision) {
+    const { tasks: saved, tasksRevision: earlier } = state.get();
     const different = tasks.filter(([id, task]) => JSON.stringify(task) !== JSON.stringify(saved.get(id)));
-    if (!different.length && !tasksRevision) return;
-    await vault.write([...under('task:', different), ['sync', { ...sync, tasksRevision }]]);
-    update({ tasks: different.length ? changed(saved, different) : saved, sync: { ...sync, tasksRevision } });
+    if (!different.length && !syncedRevision) return;
+    const tasksRevision = syncedRevision ?? (earlier && VOID_REVISION);
+    await vault.write([...under('task:', different), ['tasks-revision', tasksRevision]]);
+    update({ tasks: different.length ? changed(saved, different) : saved, tasksRevision });
   }
 
   const asEntries = (tasks) => tasks.map((task) => [task.id, ownsTask(task) ? task : undefined]);
@@ -109,16 +113,15 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
     saveTasks: whenKept((tasks, asOf) => putTasks(asEntries(withTaskChanges(tasks, sentSince(asOf))))),
     replaceTasks: whenKept((tasks, asOf, revision) => {
       const current = withTaskChanges(tasks, sentSince(asOf));
-      return putTasks([...new Map([...tasksWhere(() => true), ...asEntries(current)])], current === tasks ? revision : null);
+      return putTasks([...new Map([...tasksWhere(() => true), ...asEntries(current)])], current === tasks ? revision : VOID_REVISION);
     }),
     saveAttention: whenKept(async (attention) => {
       await vault.write([['attention', attention]]);
       update({ attention });
     }),
-    markSynced: inTurn(async (asOf) => {
-      const sync = { ...state.get().sync, asOf };
-      await vault.write([['sync', sync]]);
-      update({ sync });
+    markSynced: inTurn(async (syncedAsOf) => {
+      await vault.write([['synced', syncedAsOf]]);
+      update({ syncedAsOf });
     }),
     /** Keeps a write that has just left the queue, in case the signal goes before the next sync. */
     saveSent: whenKept(async (change) => {

@@ -20,7 +20,7 @@ export function createSync({ caseload, request, keepsCaseload }) {
     const listed = new Set(manifest.leads.map(({ id }) => id));
     await caseload.dropLeads(savedIds.filter((id) => !listed.has(id)));
 
-    if (manifest.tasks_revision !== caseload.state.get().sync.tasksRevision) {
+    if (manifest.tasks_revision !== caseload.state.get().tasksRevision) {
       const [{ tasks, revision }, tasksAsOf] = await fetchNow('/sync/tasks');
       await caseload.replaceTasks(tasks, tasksAsOf, revision);
     }
