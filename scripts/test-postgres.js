@@ -4,7 +4,7 @@ import { npm } from './run.js';
 
 const cluster = await startCluster({ fsync: 'off' });
 try {
-  await npm(['run', 'test:api'], { env: { ...process.env, TEST_DATABASE_URL: cluster.url() } });
+  await npm(['run', 'test:api:postgres'], { env: { ...process.env, TEST_DATABASE_URL: cluster.url() } });
 } finally {
   await cluster.remove();
 }

@@ -1,26 +1,15 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { io } from 'socket.io-client';
 import { User } from '../src/models/index.js';
 import { addApplication, addLead, addNote } from './support/records.js';
+import { listenAt, openSocket } from './support/sockets.js';
 import { sampleSuite } from './support/suite.js';
 
 const as = sampleSuite();
 
-function open(t, token) {
-  const socket = io(as.workspace.url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
-  t.after(() => socket.close());
-  return socket;
-}
-
-async function listen(t, { token }) {
-  const socket = open(t, token);
-  const heard = [];
-  socket.onAny((...event) => heard.push(event));
-  await once(socket, 'connect');
-  return { socket, heard };
-}
+const open = (t, token) => openSocket(t, as.workspace.url, token);
+const listen = (t, client) => listenAt(t, as.workspace.url, client);
 
 test('a socket needs a live session', async (t) => {
   for (const token of [undefined, 'made up', { not: 'text' }, as.deactivated.token]) {

@@ -21,7 +21,12 @@ export async function createPostgresDatabase() {
   await onServer(`create database ${name}`);
   const url = new URL(POSTGRES_URL);
   url.pathname = name;
-  return { databaseUrl: url.href, drop: () => onServer(`drop database ${name} with (force)`) };
+  const allowConnections = (allow = true) => onServer(`alter database ${name} allow_connections ${allow}`);
+  async function refuseConnections() {
+    await allowConnections(false);
+    await onServer(`select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = '${name}'`);
+  }
+  return { databaseUrl: url.href, allowConnections, refuseConnections, drop: () => onServer(`drop database ${name} with (force)`) };
 }
 
 /** A migrated embedded database, made once for each state of the migrations, as starting from nothing takes seconds. */
