@@ -38,14 +38,19 @@ export function UnsentCard({ item, onRetry, onEdit, onDiscard }) {
         {Boolean(student) && <Strong>{student}</Strong>}
         {Boolean(text) && <Body selectable>{text}</Body>}
         <Byline>{formatDateTime(item.queued_at)}</Byline>
-        {refusal && <Banner tone="danger" message={lines(...new Set([refusal.message, ...Object.values(refusal.fields)]))} />}
+        {refusal && (
+          <Banner
+            tone="danger"
+            message={lines(...new Set([refusal.message, ...Object.values(refusal.fields)]))}
+            action={kind !== 'completion' && { label: t('copy'), onPress: copy }}
+          />
+        )}
         {state === 'held' && <Banner tone="neutral" message={t('heldHelp')} />}
         <Inline wrap>
           {refusal && <Button compact label={t('common:retry')} onPress={onRetry} />}
           {kind !== 'completion' && (
             <Button compact label={t('common:edit')} disabledReason={item.editable ? undefined : t('notEditable')} onPress={onEdit} />
           )}
-          {refusal && kind !== 'completion' && <Button compact label={t('copy')} onPress={copy} />}
           <Button compact variant="danger" label={t('common:discard')} onPress={onDiscard} />
         </Inline>
       </Stack>
