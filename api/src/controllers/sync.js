@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { recordId } from '#rules';
+import { optional, recordId, shortText } from '#rules';
 import { readFilesToKeep, readManifest, readOwnTasks } from '../domain/sync.js';
 
 const MOST_IDS = 100;
@@ -13,9 +13,10 @@ export const syncRoutes = [
   {
     method: 'get',
     path: '/sync/manifest',
-    summary: 'The id and revision of each lead to keep for offline work, most recently active first, and the revision of her tasks',
+    summary: 'The revisions of the leads and tasks to keep for offline work, or null if `unless` is still their digest',
     access: 'counsel',
-    handle: async ({ user }) => ({ data: await readManifest(user) }),
+    query: z.object({ unless: optional(shortText()) }),
+    handle: async ({ user, query }) => ({ data: await readManifest(user, query.unless) }),
   },
   {
     method: 'get',

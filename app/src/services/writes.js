@@ -36,6 +36,7 @@ export async function sendWrite({ refresh = true, ...options }) {
     return data;
   } catch (error) {
     // These refusals mean that the screen is out of date.
+    if (error.code === 'forbidden') refreshUser();
     if (error.isGone || error.status === 409) account.announceChange();
     throw error;
   }

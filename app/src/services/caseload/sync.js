@@ -7,6 +7,7 @@ const TIMEOUT_MS = 60_000;
 /** Returns the function that brings the saved caseload in line with the server, fetching only what differs. It never throws. */
 export function createSync({ caseload, request, keepsCaseload }) {
   let batchSize = BATCH.largest;
+  let manifest;
 
   async function fetchNow(path, params) {
     const asOf = nextTick();
@@ -16,7 +17,8 @@ export function createSync({ caseload, request, keepsCaseload }) {
   async function sync() {
     // Only leads saved before the manifest was asked for can be judged by their absence from it.
     const savedIds = [...caseload.state.get().leads.keys()];
-    const [manifest, asOf] = await fetchNow('/sync/manifest');
+    const [newer, asOf] = await fetchNow('/sync/manifest', { unless: manifest?.digest });
+    manifest = newer ?? manifest;
     const listed = new Set(manifest.leads.map(({ id }) => id));
     await caseload.dropLeads(savedIds.filter((id) => !listed.has(id)));
 
