@@ -21,7 +21,7 @@ const zones = [
 ];
 
 export default [
-  { ignores: ['app/dist/', 'app/android/', 'app/ios/', 'build/', 'data/', 'test-results/', 'playwright-report/'] },
+  { ignores: ['app/dist/', 'app/viewer/dist/', 'app/android/', 'app/ios/', 'build/', 'data/', 'test-results/', 'playwright-report/'] },
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },
@@ -40,7 +40,7 @@ export default [
   },
   { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
   { files: ['**/*.cjs'], languageOptions: { sourceType: 'commonjs' } },
-  { files: ['e2e/**', 'bench/**', 'app/web/**', '**/*.web.js'], languageOptions: { globals: globals.browser } },
+  { files: ['e2e/**', 'bench/**', 'app/web/**', 'app/viewer/page/**', '**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['app/**/*.js'],
     plugins: { 'react-hooks': reactHooks },

@@ -19,7 +19,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.js'],
-  moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucide}/icons/$1.js` },
+  moduleNameMapper: { '^#viewer-page$': '<rootDir>/test/support/viewerPage.json', '^lucide-react-native/icons/(.*)$': `${lucide}/icons/$1.js` },
   transform: { '\\.js$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.cjs') }] },
   transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join('|')})/)`],
   // The first test of a file pays for compiling React Native.

@@ -1,3 +1,4 @@
+const { execFileSync } = require('node:child_process');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -7,6 +8,9 @@ Promise.withResolvers ??= () => {
   const promise = new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject }));
   return { promise, ...settlers };
 };
+
+// Xcode, Gradle and the development server all load this file, so none of them can miss the viewer's page.
+execFileSync(process.execPath, [path.join(__dirname, 'viewer/build.js')], { stdio: ['ignore', 'ignore', 'inherit'] });
 
 const workspace = path.resolve(__dirname, '..');
 

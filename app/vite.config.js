@@ -29,6 +29,7 @@ const worklets = {
 export default defineConfig({
   root: 'web',
   base: '/app/',
+  publicDir: '../viewer/dist/public',
   plugins: [jsxInJs, worklets],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {

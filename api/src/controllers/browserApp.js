@@ -7,6 +7,11 @@ const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 export function browserApp() {
   const router = express.Router();
   router.use('/assets', express.static(`${BUILD}/assets`, { immutable: true, maxAge: '1y' }), (_request, response) => response.sendStatus(404));
+  // The viewer's page carries a policy of its own, which allows its one script and no network.
+  router.get('/viewer.html', (_request, response, next) => {
+    response.set('Content-Security-Policy', "sandbox allow-scripts; frame-ancestors 'self'");
+    next();
+  });
   router.use(express.static(BUILD));
   router.get('/{*screen}', (_request, response) => {
     response.sendFile('index.html', { root: BUILD }, (error) => {

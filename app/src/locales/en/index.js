@@ -4,6 +4,7 @@ export { default as applications } from './applications.json';
 export { default as common } from './common.json';
 export { default as contact } from './contact.json';
 export { default as conversation } from './conversation.json';
+export { default as documents } from './documents.json';
 export { default as duplicates } from './duplicates.json';
 export { default as editing } from './editing.json';
 export { default as handover } from './handover.json';

@@ -1,5 +1,6 @@
 import { ApplicationsSegment } from '../Applications/ApplicationsSegment';
 import { ConversationSegment } from '../Conversation/ConversationSegment';
+import { DocumentsSegment } from '../Documents/DocumentsSegment';
 import { NotesSegment } from '../Notes/NotesSegment';
 import { TasksSegment } from '../Tasks/TasksSegment';
 import { HistorySegment } from './HistorySegment';
@@ -11,7 +12,7 @@ export const SEGMENTS = {
   applications: ApplicationsSegment,
   tasks: TasksSegment,
   notes: NotesSegment,
-
+  documents: DocumentsSegment,
   conversation: ConversationSegment,
   history: HistorySegment,
 };
