@@ -143,6 +143,17 @@ test('without permission a banner shows instead, and granting it schedules the r
   expect([firedTitles(), bannerTitles()]).toEqual([['Task 5'], ['Task 1']]);
 });
 
+test('banners for other news leave by themselves, and a reminder stays', async () => {
+  system.settings.authorizationStatus = 0;
+  await update([task(1)]);
+  await wait(2);
+  await scheduler.receive(fromServer(2, { kind: 'assignment' }));
+  await scheduler.receive(fromServer(3, { kind: 'stage_change' }));
+  expect(bannerTitles()).toEqual(['Server 3', 'Server 2', 'Task 1']);
+  await wait(0.1);
+  expect(bannerTitles()).toEqual(['Task 1']);
+});
+
 test('a reminder that the system refuses is still rung by the open app', async () => {
   NativeModules.NotifeeApiModule.createTriggerNotification.mockRejectedValueOnce(new Error('Too many alarms'));
   await update([task(1)]);
