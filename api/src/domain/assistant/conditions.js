@@ -1,14 +1,13 @@
-import { stretchesOf } from './parts.js';
-import { keyOfWords, typedText } from './words.js';
+import { is, stretchesOf } from './parts.js';
+import { isCapitalised, typedText, withoutPossessive } from './words.js';
 
 const CONTRASTS = ['never_contacted', 'needs_owner', 'no_region'];
-const UNREAD = ['unknown', 'explain', 'cue', 'added', 'naming'];
+const UNREAD = ['unknown', 'explain', 'cue', 'added', 'time', 'naming'];
 
-const is = (part, ...kinds) => kinds.includes(part?.kind);
-const isCapitalised = (part) => /^\p{Lu}/u.test(part.words[0].text);
 const significantBefore = (parts, index) => parts.slice(0, index).findLast((part) => !is(part, 'filler', 'place'));
 
-function use(part) {
+/** The part has done its work, so it will not be reported as unread. */
+function spend(part) {
   part.kind = 'filler';
 }
 
@@ -18,7 +17,7 @@ function spoilHalfKnownPlaces(parts) {
     const [before, after] = [parts[index - 1], parts[index + 1]];
     const isNewPlace = part.words[0].key === 'new' && is(part, 'condition') && is(before, 'place', 'cue') && is(after, 'named', 'unknown');
     if (isNewPlace && !['of', 'for'].includes(before.words[0].key)) [part.kind, after.kind] = ['unknown', 'unknown'];
-    const joined = (other) => is(other, 'unknown') && isCapitalised(other) && isCapitalised(part) && other !== parts[0];
+    const joined = (other) => is(other, 'unknown') && isCapitalised(other.words[0]) && isCapitalised(part.words[0]) && other !== parts[0];
     if (is(part, 'named') && (joined(after) || joined(before))) part.kind = 'unknown';
   });
 }
@@ -31,7 +30,7 @@ function applyCues(parts) {
     const fits = (part) => is(part, 'named') && !part.cued && part.meanings.some(({ field }) => field === cue.field);
     const named = [next, parts[index - 1]].find(fits);
     if (named) Object.assign(named, { cued: true, meanings: named.meanings.filter(({ field }) => field === cue.field) });
-    if (named || (next?.cued === undefined && is(next, 'cue') && next.field === cue.field)) use(cue);
+    if (named || (is(next, 'cue') && next.field === cue.field)) spend(cue);
     else if (is(parts[index + 1], 'named')) parts[index + 1].kind = 'unknown';
   });
 }
@@ -47,7 +46,7 @@ function readSearches(parts, question) {
     if (name.length === 0) return;
     const words = name.flatMap((other) => other.words);
     Object.assign(part, { kind: 'condition', filter: { q: typedText(question, words) } });
-    name.forEach(use);
+    name.forEach(spend);
   });
 }
 
@@ -57,12 +56,12 @@ function readDates(parts) {
     if (!is(part, 'since')) return;
     const before = significantBefore(parts, index);
     if (before?.filter?.never_contacted) part.kind = 'negation';
-    else if (is(before, 'unknown', 'explain') || (before?.filter?.status && before.filter.status !== 'new')) part.kind = 'unknown';
+    else if (is(before, 'unknown', 'explain', 'time') || (before?.filter?.status && before.filter.status !== 'new')) part.kind = 'unknown';
     else part.kind = 'condition';
-    if (is(before, 'added')) use(before);
+    if (is(before, 'added')) spend(before);
     // As on the dashboard, "new leads this week" are those added this week, whatever their status is by now.
     const adjective = is(before, 'list') && parts[parts.indexOf(before) - 1];
-    if (adjective?.filter?.status === 'new') use(adjective);
+    if (adjective?.filter?.status === 'new') spend(adjective);
   });
 }
 
@@ -103,7 +102,7 @@ export function readConditions(question, givenParts) {
   const [filter, names] = [{}, {}];
   for (const part of parts.filter((part) => is(part, 'condition', 'named'))) {
     const named = is(part, 'named') && settleName(part);
-    if (named.rivals) return { declined: { reason: 'ambiguous', quoted: keyOfWords(part.words), options: named.rivals } };
+    if (named.rivals) return { declined: { reason: 'ambiguous', quoted: withoutPossessive(typedText(question, part.words)), options: named.rivals } };
     const [[field, value]] = named ? [[named.field, named.value]] : Object.entries(part.filter);
     if (field in filter && filter[field] !== value) return { declined: { reason: 'alternative' } };
     filter[field] = value;

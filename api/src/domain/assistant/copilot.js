@@ -19,7 +19,8 @@ const WHY_DECLINED = {
   alternative: () => 'A list takes one value for each filter, so I cannot answer that. Ask for them one at a time.',
   ambiguous: ({ quoted, options }) =>
     `“${quoted}” could mean ${options.slice(0, MOST_CHOICES).join(' or ')}. Ask again with the whole name, or pick it in the Leads filters.`,
-  nobody: ({ quoted }) => `I found no student matching “${quoted}”. Check the spelling, or ask by phone number or email.`,
+  nobody: ({ quoted, narrowed }) =>
+    `I found no student matching “${quoted}”${narrowed ? ' and the rest of the question' : ''}. Check the spelling, or ask by phone number or email.`,
   unclear: () => 'I can find a student, explain a status or score, or list leads by status, place, source, counsellor or date added.',
 };
 

@@ -61,5 +61,7 @@ export async function readByModel(user, question, zone) {
   const reading = { intent, filter, names, not_understood: [...answer.not_understood, ...unknown] };
   if (intent === 'filter') return name ? { ...reading, filter: { q: name, ...filter } } : reading;
   const students = await findStudents(user, name, filter);
-  return students.length > 0 ? { ...reading, name, students } : { declined: { reason: 'nobody', quoted: name } };
+  return students.length > 0
+    ? { ...reading, name, students }
+    : { declined: { reason: 'nobody', quoted: name, narrowed: Object.keys(filter).length > 0 } };
 }

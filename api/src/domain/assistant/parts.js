@@ -1,5 +1,10 @@
-import { PHRASES } from './phrases.js';
+import { distance } from 'fastest-levenshtein';
+import { OFTEN_MISTYPED, PHRASES } from './phrases.js';
 import { keyOfWords, runsFrom } from './words.js';
+
+export const is = (part, ...kinds) => kinds.includes(part?.kind);
+
+const fixedMeaning = (key) => PHRASES.find(({ pattern }) => pattern.test(key))?.meaning;
 
 function meaningOf(run, previous, { vocabulary, since }) {
   if (run.length === 1 && run[0].isContact) return { kind: 'contact' };
@@ -10,7 +15,8 @@ function meaningOf(run, previous, { vocabulary, since }) {
   if (previous?.kind === 'cue' && meanings.some(({ field, partial }) => field === previous.field && !partial)) return named;
   const start = since(key);
   if (start) return { kind: 'since', filter: { created_since: start.toISOString() } };
-  return PHRASES.find(({ pattern }) => pattern.test(key))?.meaning ?? named;
+  const intended = run.length === 1 && OFTEN_MISTYPED.find((word) => distance(word, key) === 1);
+  return fixedMeaning(key) || named || (intended && fixedMeaning(intended));
 }
 
 /** Cuts a question into parts of {kind, words}, taking at each point the longest run of words that means something. */

@@ -1,83 +1,101 @@
 // The fixed phrases of a question, as patterns over its folded words.
 
-const LEADS =
-  'leads|students|enquiries|inquiries|enquirers|applicants|prospects|candidates|people|records|files|ones|everyone|everybody|anyone|anybody';
+const anyOf = (...patterns) => patterns.join('|');
+
+const LEADS = 'leads|students|enquiries|inquiries|enquirers|applicants|prospects|candidates|people|records|files|ones';
 const OWNER = '(an? |any |their )?(active |new )?(owner|counsell?or)s?';
-const NEVER = '(never|not|(have|has|were|was|are|is)nt|nobody( has)?|no one( has)?|yet to|waiting to)( yet| ever)?( been| be)?';
+const LACKING = '(no|without|missing|lacking|blank|unknown|(dont|do not) have)';
+const NOBODY = '(nobody|no one)( has| is)?';
+const NEVER = `(never|not|(have|has|were|was|are|is)nt|${NOBODY})( yet| ever)?( been)?`;
+const HANDLES = 'owns?|owning|handl(es?|ing)|manag(es?|ing)|look(s|ing)? after|work(s|ing)? (on|with)|responsible for';
 const SORTED = '((sorted|ordered|sort|order|ranked|rank|listed)( them)? )?by (the |their )?';
 
-const ADDED = '((were|was|have been|got) )?(added|created|registered|received|came in|come in|enquired|inquired|signed up|joined|entered)';
-
-const conditions = [
-  ['new|fresh', { status: 'new' }],
-  ['contacted', { status: 'contacted' }],
-  ['qualified', { status: 'qualified' }],
-  ['converted|conversions|won', { status: 'converted' }],
-  ['lost', { status: 'lost' }],
-  ['((high|top|highest) )?priorit(y|ies)|hot|hottest', { priority: true }],
-  ['open|ongoing|in progress|in the pipeline', { open: true }],
+const CONDITIONS = [
+  [{ status: 'new' }, '(brand )?new|fresh'],
+  [{ status: 'contacted' }, 'contacted'],
+  [{ status: 'qualified' }, 'qualified'],
+  [{ status: 'converted' }, 'converted|conversions|won'],
+  [{ status: 'lost' }, 'lost'],
+  [{ priority: true }, '((high|top|highest) )?priorit(y|ies)|hot|hottest|(should|to) (we |i )?(call|contact|chase) first'],
+  [{ open: true }, 'open|active|ongoing|in progress|in the pipeline'],
   [
-    `unassigned|unowned|ownerless|orphaned|(no|without|need|needs|needing|missing|lacking|(dont|do not) have) ${OWNER}|not assigned( to anyone)?|(need|needs|needing) reassign(ing|ment)`,
     { needs_owner: true },
+    'unassigned|unowned|ownerless|orphaned|not assigned( to anyone)?|need(s|ing)? (reassign(ing|ment)|to be reassigned)',
+    `(${LACKING}|need(s|ing)?) ${OWNER}|${OWNER} (has |have |is |was )?(left|gone|deactivated|inactive)`,
+    `${NOBODY} (${HANDLES})|(assigned to|owned by) ${NOBODY}`,
   ],
+  [{ no_region: true }, `${LACKING} (an? |any |their )?region( set)?`, 'region (is )?(missing|blank|empty|unknown|not set)'],
   [
-    '(no|without|missing|lacking|blank|unknown|(dont|do not) have) (an? |any |their )?region( set)?|region (is )?(missing|blank|empty|unknown|not set)',
-    { no_region: true },
+    { never_contacted: true },
+    `uncontacted|untouched|${NEVER} (contacted|called|reached( out to)?|spoken to)`,
+    '(yet|waiting|still|still (have|need)) to (be contacted|be called|contact|call)',
   ],
-  [`uncontacted|${NEVER} (contacted|called|reached|spoken to)`, { never_contacted: true }],
-  [`${SORTED}(engagement )?(score|engagement)|(highest|best|top) (engagement )?(scores?|scoring)( first)?|most engaged( first)?`, { sort: 'score' }],
-  [`${SORTED}name|(sorted |sort )?alphabetical(ly| order)?|a to z`, { sort: 'name' }],
-  [`${SORTED}(newest|date added|creation date|date created)( first)?|(newest|latest|most recent|most recently added)( first)?`, { sort: 'created' }],
-  [`${SORTED}((last|latest|recent) )?activity|most recently active( first)?|(latest|most recent) activity( first)?`, { sort: 'activity' }],
+  [{ sort: 'score' }, `${SORTED}(engagement )?(score|engagement)`, '((highest|best|top) (engagement )?(scores?|scoring)|most engaged)( first)?'],
+  [{ sort: 'name' }, `${SORTED}name|(sorted |sort )?alphabetical(ly| order)?|a to z`],
+  [{ sort: 'created' }, `${SORTED}(newest|date added|creation date|date created)( first)?`, '(newest|latest|(most )?recent(ly added)?)( first)?'],
+  [{ sort: 'activity' }, `${SORTED}((last|latest|recent) )?activity`, '((most )?recently active|(latest|most recent) activity)( first)?'],
 ];
 
 /** Words that say which field the name beside them belongs to. */
-const cues = {
+const CUES = {
   city: '(city|town)( is| of)?',
   state: '(state|province)( is| of)?',
   region: '(region|zone)( is| of)?',
-  source: '(lead )?source( is| of| was)?|sourced( from| through| via)?|via|through',
+  source: '(lead )?source( is| of| was)?|sourced( from| through| via)?|via|through|(heard (about|of)|found) us( through| via| from)?',
   owner: '(owned|handled|managed|counsell?ed|looked after) by|(assigned|allocated|belonging|belongs?) to|(owner|counsell?or)( is)?|under',
   org_id: '(agency|organi[sz]ation|org)( is)?',
 };
 
-const FILLER =
-  `a|an|the|all|any|every|each|me|us|we|our|i|you|it|them|their|they|his|her|she|he|this|that|these|those|there|here|who|whos|whom|whose|which|what|whats|where|wheres
-|is|are|was|were|be|been|being|do|does|did|have|has|had|got|can|could|would|please|pls|kindly|thanks|thank you|hi|hello|hey|just|only|still|yet|already|currently|now|right now|so far|ever
-|show|find|get|give|see|view|display|fetch|bring up|pull up|look up|lookup|look for|looking for|search|tell|want|need|like|id like|to|up|about|and|also|both|as|with|having|on|by
-|lead|student|enquiry|applicant|person|someone|file|record|profile|card|details|info|information|marked|based|located|living|live|lives|came|come|comes|coming
-|email|phone|number|mobile|address|total|belong|own|owns`.replaceAll('\n', '');
+/** Words that change nothing about the answer. */
+const FILLER = anyOf(
+  'a|an|the|all|any|every|each|this|that|these|those|there|theres|here|to|up|about|and|also|both|as|with|having|on|by',
+  'me|my|us|(we|i|you|they)(ve|re|d|m)?|our|it|them|their|his|her|she|he|who|whos|whom|whose|which|what|whats|where|wheres',
+  'is|are|was|were|be|been|being|do|does|did|have|has|had|got|can|could|would|counts? as|considered',
+  'please|pls|kindly|thanks|thank you|hi|hello|hey|just|only|still|yet|already|currently|current|now|right now|at the moment|so far|ever',
+  'show|find|get|give|see|view|display|fetch|bring|pull|look up|lookup|look(ing)? for|search|tell|know|check|want|need|like|lets?',
+  'lead|student|enquiry|applicant|person|someone|file|record|profile|card|details|info|information|rundown|summary|summari[sz]e|describe|overview|system|database',
+  'marked|based|located|living|lives?|came|comes?|coming|email|phone|number|mobile|address|total',
+  HANDLES
+);
 
-const kinds = {
-  list: `${LEADS}|list|how many|count|number of|caseload|filter`,
+const KINDS = {
+  list: `${LEADS}|every(one|body|thing)|any(one|body)|list|how many|count|number of|caseload|filter`,
   explain:
-    'why|explain|explanation|how come|reasons?|hows|how (is|did|has)|doing|going on|happening|happened|stands?|progress|score|scored|scoring|engagement',
+    'why|explain|explanation|how come|reasons?|hows|how (is|did|has)|doing|going on|happening|happened|stands?|progress|stage|scored?|engagement',
   status: 'status',
   naming: 'named|called|(with |by )?(the )?(first |last )?name( is| contains| of)?|surname( is)?|matching',
-  place: 'in|from|at|of|for|within|across',
-  negation:
-    `not|no|non|never|none|neither|nor|without|except|exclude|excluding|outside|besides|unless|(other|rather) than|(apart|aside) from|instead of|no longer
-|(is|are|was|were|has|have|do|does|did|can|wo)nt|cannot|low(est)? priority`.replaceAll('\n', ''),
+  place: 'in|from|at|of|out of|for|within|across',
+  negation: anyOf(
+    'not|no|non|never|none|neither|nor|without|except|exclude|excluding|outside|besides|unless|cannot|low(est)? priority',
+    '(other|rather) than|(apart|aside) from|instead of|leav(e|ing) out|(is|are|was|were|has|have|do|does|did|ca|wo)nt'
+  ),
   alternative: 'or|either|versus|vs',
   but: 'but',
+  added: '(added|created|registered|received|came in|come in|enquired|inquired|signed up|joined|entered)',
+  // Times that no filter can hold. They are known so that they are not taken for a student's name.
+  time: 'yesterday|tomorrow|recently|(last|next) (week|month|year)|before|after|between|until|ago',
   filler: FILLER,
-  added: ADDED,
 };
 
 const phrase = (pattern, meaning) => ({ pattern: new RegExp(`^(?:${pattern})$`), meaning });
 
 /** The first that matches a whole run of words gives it its meaning. */
 export const PHRASES = [
-  ...conditions.map(([pattern, filter]) => phrase(pattern, { kind: 'condition', filter })),
-  ...Object.entries(cues).map(([field, pattern]) => phrase(pattern, { kind: 'cue', field })),
-  ...Object.entries(kinds).map(([kind, pattern]) => phrase(pattern, { kind })),
+  ...CONDITIONS.map(([filter, ...patterns]) => phrase(anyOf(...patterns), { kind: 'condition', filter })),
+  ...Object.entries(CUES).map(([field, pattern]) => phrase(pattern, { kind: 'cue', field })),
+  ...Object.entries(KINDS).map(([kind, pattern]) => phrase(pattern, { kind })),
 ];
 
-const WRITING =
-  'delete|remove|erase|assign|reassign|transfer|move|change|update|edit|set|mark|convert|qualify|create|add|merge|send|message|call|import|export|deactivate|close|make|drop';
+/** Long enough that a word one letter away is a slip of the thumb, and not another word or a name. */
+export const OFTEN_MISTYPED = ['qualified', 'contacted', 'converted', 'priority', 'students', 'enquiries', 'unassigned'];
 
-/** An order to change something, at the start of the question or joined on to it. */
-export const ASKS_TO_WRITE = new RegExp(`(^|\\b(please|you|and|then|to|i) )(${WRITING}|email(?= (all|the|every|them)))\\b(?! on\\b)`);
+const WRITING =
+  'delete|remove|erase|(re)?assign|transfer|move|change|update|edit|set|mark|convert|qualify|create|add|merge|send|import|export|deactivate|close';
+
+/** An order to change something, at the start of the question or joined on to it. "Mark Evans" is a name, and "update on" a question. */
+export const ASKS_TO_WRITE = new RegExp(
+  `(^|\\b(please|you|and|then|to) )(?!mark \\w+( \\w+)?$|update (me )?on)(${WRITING}|(email|message|call)(?= (all|the|every\\w*|them)\\b))\\b`
+);
 
 /** Words that foretell an outcome, in a question or in a model's answer. */
 export const FORECAST =

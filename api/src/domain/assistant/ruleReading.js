@@ -1,14 +1,14 @@
 import { clock } from '../../clock.js';
 import { readConditions } from './conditions.js';
 import { sinceReader } from './dates.js';
-import { partsOf, stretchesOf } from './parts.js';
+import { is, partsOf, stretchesOf } from './parts.js';
 import { ASKS_TO_WRITE, FORECAST } from './phrases.js';
 import { findStudents } from './students.js';
 import { vocabularyFor } from './vocabulary.js';
-import { isPossessive, keyOfWords, typedText, withoutPossessive, wordsOf } from './words.js';
+import { isCapitalised, isPossessive, keyOfWords, typedText, withoutPossessive, wordsOf } from './words.js';
 
 const MOST_NAMES_TRIED = 4;
-const NAME_KINDS = ['unknown', 'named', 'contact'];
+const YES_OR_NO = /^(is|was|has|does|did)$/;
 
 /** What no answer may do, whoever reads the question. */
 export function refusalOf(question) {
@@ -17,55 +17,60 @@ export function refusalOf(question) {
   return ASKS_TO_WRITE.test(text) ? { reason: 'writing' } : null;
 }
 
-async function partsOfQuestion(user, question, zone) {
-  const words = wordsOf(question);
-  // "Open" is a condition in "open leads", and a verb in "open Priya's file" and "open the list of lost leads".
-  const isVerb = words[0]?.key === 'open' && !/^(leads|students|enquiries|and)$/.test(words[1]?.key);
-  const asked = isVerb ? words.slice(1) : words;
-  const parts = partsOf(asked, { vocabulary: await vocabularyFor(user, asked), since: sinceReader(clock.now(), zone) });
-  const isAdjective = isVerb && parts[0]?.kind === 'condition' && parts[0].filter.priority;
-  return isAdjective ? [{ kind: 'condition', filter: { open: true }, words: [words[0]] }, ...parts] : parts;
+/** Some words mean something only by where they stand. */
+function readByPosition(parts) {
+  return parts.map((part, index) => {
+    const [key, next] = [keyOfWords(part.words), parts[index + 1]];
+    // "Open" is a condition in "open leads", and a verb in "open Priya's file" and "open the list".
+    if (key === 'open' && index === 0 && next && !is(next, 'list', 'condition')) return { kind: 'filler', words: part.words };
+    if (key === 'top' && is(next, 'list')) return { kind: 'condition', filter: { priority: true }, words: part.words };
+    return part;
+  });
 }
 
-/** The runs of words that could be a student's name. "Kate North" may be one, even where North is a region. */
+/** In "locate Rhea Fernandes" the verb is unknown, and only the capitals tell it from the name. */
+function capitalisedPart(words) {
+  const run = words.slice(words.findIndex(isCapitalised), words.findLastIndex(isCapitalised) + 1);
+  return run.length > 0 && run.length < words.length ? [run] : [];
+}
+
+/** The runs of words that could be a student's name. "Kate North" may be one, even where North is a region; "in North" is not. */
 function possibleNames(parts) {
-  const stretches = stretchesOf(parts, ({ kind }) => NAME_KINDS.includes(kind));
-  const untilPossessive = (words) => words.slice(0, words.findIndex(isPossessive) + 1 || words.length);
-  const isLonePlace = (words) =>
-    parts.some(
-      (part, index) =>
-        part.kind === 'named' &&
-        part.words.length === words.length &&
-        part.words[0] === words[0] &&
-        ['place', 'cue'].includes(parts[index - 1]?.kind) &&
-        !part.meanings[0].name
-    );
-  return stretches
-    .filter((words) => !isLonePlace(words))
-    .map(untilPossessive)
+  const isPlace = (part) => is(part, 'named') && !part.meanings[0].name && is(parts[parts.indexOf(part) - 1], 'place', 'cue');
+  const isPartOfName = (part) =>
+    is(part, 'unknown', 'contact') || (is(part, 'named') && (!isPlace(part) || is(parts[parts.indexOf(part) + 1], 'unknown')));
+  return stretchesOf(parts, isPartOfName)
+    .map((words) => words.slice(0, words.findIndex(isPossessive) + 1 || words.length))
+    .flatMap((words) => [words, ...capitalisedPart(words)])
     .slice(0, MOST_NAMES_TRIED);
 }
 
 /** In "why is Priya lost", the status is a claim that the explanation confirms or corrects, and not a way to find her. */
-const isClaim = ({ kind, filter, words }) =>
-  ['explain', 'negation', 'alternative', 'but', 'since'].includes(kind) ||
-  (kind === 'condition' && !filter.q) ||
-  /^(so|such|low|high|very|\d{1,3})$/.test(words[0].key);
+const isClaim = (part) =>
+  is(part, 'explain', 'negation', 'alternative', 'but') ||
+  ['status', 'priority', 'open', 'never_contacted'].some((key) => part.filter?.[key]) ||
+  /^(so|such|very|low|high|highly|ranked|applications?|\d{1,3})$/.test(part.words[0].key);
 
 async function readAboutStudent(user, question, parts, intent) {
-  const names = possibleNames(parts);
-  for (const words of names) {
-    const rest = parts.map((part) => (words.includes(part.words[0]) || part.kind === 'naming' ? { ...part, kind: 'filler' } : part));
+  let missed = null;
+  for (const words of possibleNames(parts)) {
+    const isSpent = (part) => words.includes(part.words[0]) || is(part, 'naming') || (intent === 'explanation' && isClaim(part));
     const conditions = readConditions(
       question,
-      intent === 'explanation' ? rest.map((part) => (isClaim(part) ? { ...part, kind: 'filler' } : part)) : rest
+      parts.map((part) => (isSpent(part) ? { kind: 'filler', words: part.words } : part))
     );
     if (conditions.declined) return conditions;
     const name = withoutPossessive(typedText(question, words));
     const students = await findStudents(user, name, conditions.filter);
     if (students.length > 0) return { ...conditions, intent, name, students };
+
+    // "Qualified in Atlantis" is a list with a word unknown, and "Zebediah in Pune" a student who is not there.
+    const first = parts.findIndex((part) => part.words.includes(words[0]));
+    const isStranger = parts.some((part) => is(part, 'unknown', 'contact') && words.includes(part.words[0]));
+    const startsAsList = parts.slice(0, first).some((part) => is(part, 'condition', 'named', 'added', 'time', 'since', 'cue'));
+    if (isStranger && !startsAsList) missed ??= { declined: { reason: 'nobody', quoted: name, narrowed: Object.keys(conditions.filter).length > 0 } };
   }
-  return null;
+  return missed;
 }
 
 /**
@@ -73,29 +78,14 @@ async function readAboutStudent(user, question, parts, intent) {
  * One about a student also has the `name` that was looked for and the `students` found.
  */
 export async function readByRules(user, question, zone) {
-  const parts = await partsOfQuestion(user, question, zone);
-  const has = (...kinds) => parts.some(({ kind }) => kinds.includes(kind));
-  if (!has('list')) {
-    const intent = has('explain', 'status') ? 'explanation' : 'card';
-    const reading = await readAboutStudent(user, question, parts, intent);
-    if (reading) return reading;
-    const stranger = possibleNames(parts).find((words) =>
-      parts.some((part) => ['unknown', 'contact'].includes(part.kind) && words.includes(part.words[0]))
-    );
-    const isAboutStudent =
-      stranger &&
-      (has('explain') ||
-        !parts
-          .slice(
-            0,
-            parts.findIndex((part) => part.words.includes(stranger[0]))
-          )
-          .some(({ kind }) => kind === 'condition'));
-    if (isAboutStudent) return { declined: { reason: 'nobody', quoted: withoutPossessive(typedText(question, stranger)) } };
-  }
+  const words = wordsOf(question);
+  const parts = readByPosition(partsOf(words, { vocabulary: await vocabularyFor(user, words), since: sinceReader(clock.now(), zone) }));
+  const has = (...kinds) => parts.some((part) => is(part, ...kinds));
+  const wantsExplanation = has('explain', 'status') || (YES_OR_NO.test(words[0]?.key) && has('condition'));
+  const aboutStudent = !has('list') && (await readAboutStudent(user, question, parts, wantsExplanation ? 'explanation' : 'card'));
+  if (aboutStudent) return aboutStudent;
+
   const conditions = readConditions(question, parts);
-  const isEmpty = !conditions.declined && Object.keys(conditions.filter).length === 0;
-  return isEmpty && !has('list')
-    ? { declined: { reason: 'unclear' }, not_understood: conditions.not_understood }
-    : { ...conditions, intent: 'filter' };
+  const asksNothing = !conditions.declined && !has('list') && Object.keys(conditions.filter).length === 0;
+  return asksNothing ? { declined: { reason: 'unclear' }, not_understood: conditions.not_understood } : { ...conditions, intent: 'filter' };
 }

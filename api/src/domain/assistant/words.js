@@ -20,6 +20,8 @@ export function wordsOf(question) {
 
 export const keyOfWords = (words) => words.map(({ key }) => key).join(' ');
 
+export const isCapitalised = (word) => /^\p{Lu}/u.test(word.text);
+
 export const isPossessive = (word) => POSSESSIVE.test(word.text);
 
 /** These words as they were typed. */
@@ -38,5 +40,13 @@ export function runsFrom(words, start) {
 /** The stored keys that a run of words may stand for: itself, then "Referral" for "referrals" and "North" for "northern". */
 export function spellingsOf(run) {
   const key = keyOfWords(run);
-  return [...new Set([key, key.replace(/(?<=\p{L}{2})s$/u, ''), key.replace(/(?<=north|south|east|west)ern\b/, ''), key.replaceAll(' ', '')])];
+  return [
+    ...new Set([
+      key,
+      key.replace(/(?<=\p{L}{2})s$/u, ''),
+      key.replace(/(?<=north|south|east|west)ern\b/, ''),
+      key.replace(/^referred$/, 'referral'),
+      key.replaceAll(' ', ''),
+    ]),
+  ];
 }

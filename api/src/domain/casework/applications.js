@@ -1,4 +1,4 @@
-import { isEndedStage, nextStages, wasNeverSubmitted } from '#rules';
+import { isEndedStage, nextStages, stageInWords, wasNeverSubmitted } from '#rules';
 import { clock } from '../../clock.js';
 import { ordering, page } from '../../db/paging.js';
 import { firstRow, sql } from '../../db/query.js';
@@ -12,8 +12,6 @@ import { refreshLeads } from '../leads/scoring.js';
 import { readApplication } from './applicationList.js';
 import { findCase, lockCase, notifyCase } from './cases.js';
 import { STAGE_EVENTS } from './views.js';
-
-const STAGE_WORDS = { offer_conditional: 'conditional offer', offer_unconditional: 'unconditional offer', visa_stage: 'visa stage' };
 
 export function createApplication(user, { id, lead_id, stage, ...fields }) {
   return createOnce(user, 'application', id, {
@@ -63,7 +61,7 @@ async function changeStage(user, applicationId, { id, from_stage, to_stage, note
   await StageEvent.create({ id, application_id: application.id, from_stage: stage, to_stage, note, by_user: user.id, at });
   if (isEndedStage(stage)) await audit(user, 'case_reopened', { org_id: lead.org_id, record_type: 'application', record_id: application.id });
   await refreshLeads([lead.id]);
-  await notifyCase(user, found, 'stage_change', (name) => `${name} at ${institution.name}: ${STAGE_WORDS[to_stage] ?? to_stage}`);
+  await notifyCase(user, found, 'stage_change', (name) => `${name} at ${institution.name}: ${stageInWords(to_stage)}`);
 }
 
 export function addStageEvent(user, applicationId, change) {
