@@ -2,6 +2,7 @@
 export { accessScreens } from './access';
 export { adminScreens } from './admin';
 export { applicationScreens } from './applications';
+export { copilotScreens } from './copilot';
 export { documentScreens } from './documents';
 export { leadScreens } from './leads';
 export { noteScreens } from './notes';

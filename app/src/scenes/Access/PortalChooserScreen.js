@@ -8,6 +8,7 @@ import styled from 'styled-components/native';
 import {
   Banner,
   Body,
+  Button,
   Caption,
   Card,
   Chip,
@@ -68,6 +69,11 @@ export function PortalChooserScreen({ navigation }) {
         ))}
         <Fill />
         <Caption centred>{t('chooser.accountsAreIssued')}</Caption>
+        <Links wrap>
+          <Button variant="text" compact label={t('settings:privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+          <Button variant="text" compact label={t('settings:help.title')} onPress={() => navigation.navigate('Help')} />
+          <Button variant="text" compact label={t('settings:about.title')} onPress={() => navigation.navigate('About')} />
+        </Links>
       </ScrollBody>
     </Screen>
   );
@@ -91,6 +97,10 @@ const BRAND_SPACING = { paddingBottom: 18 };
 const Name = styled(Title)`
   font-size: 34px;
   line-height: 42px;
+`;
+
+const Links = styled(Inline)`
+  justify-content: center;
 `;
 
 const TileLine = styled(Inline)`
