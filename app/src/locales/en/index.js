@@ -9,6 +9,7 @@ export { default as documents } from './documents.json';
 export { default as duplicates } from './duplicates.json';
 export { default as editing } from './editing.json';
 export { default as handover } from './handover.json';
+export { default as home } from './home.json';
 export { default as institution } from './institution.json';
 export { default as leads } from './leads.json';
 export { default as more } from './more.json';

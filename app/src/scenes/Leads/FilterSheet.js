@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, ChoiceChips, Fill, Inline, Label, Select, Stack, SwitchRow } from '../../components';
 import { useLeadFilters } from '../../hooks/useLeadFilters';
 import { useLeadSuggestions } from '../../hooks/useLeadList';
+import { useSession } from '../../hooks/useSession';
 import { optionsFor } from '../../locales/words';
+import { CounsellorSelect } from '../Handover/CounsellorPicker';
 
 function Labelled({ control: Control, label, ...rest }) {
   return (
@@ -18,6 +20,7 @@ function Labelled({ control: Control, label, ...rest }) {
 export function FilterSheet({ onClose }) {
   const { t } = useTranslation('leads');
   const { filters, setFilters, changeFilters } = useLeadFilters();
+  const { user } = useSession();
   const inUse = useLeadSuggestions();
   const bound = (key) => ({ value: filters[key], onChange: (value) => changeFilters({ [key]: value || null }) });
 
@@ -43,6 +46,9 @@ export function FilterSheet({ onClose }) {
       />
       <Labelled control={ChoiceChips} label={t('filters.status')} options={optionsFor('status', LEAD_STATUSES)} clearable {...bound('status')} />
       <SwitchRow label={t('filters.priority')} description={t('filters.priorityHelp')} {...bound('priority')} />
+      {user.role === 'admin' && (
+        <Labelled control={CounsellorSelect} label={t('filters.owner')} placeholder={t('filters.any')} clearable {...bound('owner')} />
+      )}
       {KEYED_FILTERS.map((key) => (
         <Labelled
           key={key}

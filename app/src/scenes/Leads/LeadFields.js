@@ -25,11 +25,11 @@ const named = (name) => ({ name, label: fieldLabel(name) });
 const NAME = { autoCapitalize: 'words', autoCorrect: false };
 
 /** Shows how a number typed without its country code will be saved. */
-function LeadPhoneField({ name, country, ...rest }) {
+function LeadPhoneField({ name, country, hint, ...rest }) {
   const { t } = useTranslation('leads');
   const { value } = useFormField(name);
   const phone = !value.trim().startsWith('+') && normalisePhone(value, country);
-  return <PhoneField {...named(name)} hint={phone ? t('form.savedAs', { phone: formatPhone(phone) }) : undefined} {...rest} />;
+  return <PhoneField {...named(name)} hint={phone ? t('form.savedAs', { phone: formatPhone(phone) }) : hint} {...rest} />;
 }
 
 function FullerProfile({ country }) {
@@ -51,7 +51,7 @@ function FullerProfile({ country }) {
   );
 }
 
-/** What a walk-in needs comes first, and the return key leads through it. `children` go under the phone and email. */
+/** What a walk-in needs comes first, and the return key leads through it. `children` go between the phone and the email, where the keyboard cannot hide them. */
 export function LeadFields({ country, isNew, children }) {
   const { t } = useTranslation('leads');
   const inUse = useLeadSuggestions();
@@ -70,9 +70,9 @@ export function LeadFields({ country, isNew, children }) {
           <TextField {...named('last_name')} {...NAME} ref={lastName} {...leadsTo(phone)} />
         </Fill>
       </Inline>
-      <LeadPhoneField name="phone" country={country} ref={phone} {...leadsTo(email)} />
-      <EmailField {...named('email')} ref={email} />
+      <LeadPhoneField name="phone" country={country} hint={isNew ? t('form.needs') : undefined} ref={phone} {...leadsTo(email)} />
       {children}
+      <EmailField {...named('email')} ref={email} />
       <SectionHeading title={t('groups.plan')} />
       {suggested('country_interest')}
       <ChoiceField {...named('level')} options={optionsFor('level', LEVELS)} clearable />

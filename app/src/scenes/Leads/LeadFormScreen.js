@@ -8,9 +8,10 @@ import { useQueuedWrites } from '../../hooks/useQueuedWrites';
 import { useSession } from '../../hooks/useSession';
 import { DuplicateWarning } from '../Duplicates/DuplicateWarning';
 import { useEdit } from '../Editing/useEdit';
-import { useServerOnlyReason } from '../Student/useServerOnlyReason';
+import { CounsellorField } from '../Handover/CounsellorPicker';
+import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 import { LeadFields } from './LeadFields';
-import { editableFields, formValues, phoneCountry } from './profile';
+import { editableFields, formValues } from './profile';
 
 /** What the students of one fair or one school visit have in common. */
 const KEPT_FOR_NEXT = ['source', 'city', 'state', 'region', 'intake', 'owner_id'];
@@ -21,7 +22,10 @@ function NewLeadForm() {
   const { user } = useSession();
   const { createLead } = useQueuedWrites();
   const [added, setAdded] = useState(0);
-  const country = phoneCountry(user, user.org_id);
+  // An admin's lead joins the organisation of the counsellor who is picked, and its numbers are read in that country.
+  const needsOwner = user.role === 'admin';
+  const [country, setCountry] = useState(user.default_country);
+  const schema = leadSchema(country);
 
   function onSaved(lead, { intent, values, reset }) {
     if (intent === 'save') return navigation.replace('Student', { id: lead.id });
@@ -33,16 +37,26 @@ function NewLeadForm() {
   return (
     <FormScreen
       title={t('form.new')}
-      subtitle={t('form.needs')}
-      schema={leadSchema(country)}
+      schema={schema}
+      validate={({ owner_id }) => needsOwner && !owner_id && { owner_id: t('form.chooseOwner') }}
       initialValues={formValues()}
       secondary={{ label: t('form.saveAndAdd'), intent: 'another' }}
-      onSubmit={(input) => createLead(input)}
+      onSubmit={(input) => createLead({ ...schema.parse(input), owner_id: input.owner_id })}
       onSaved={onSaved}>
       {({ values }) => (
-        <LeadFields key={added} country={country} isNew>
-          <DuplicateWarning values={values} country={country} />
-        </LeadFields>
+        <>
+          {needsOwner && (
+            <CounsellorField
+              active
+              name="owner_id"
+              label={t('form.owner')}
+              onChange={(_id, { counsellor }) => setCountry(counsellor.default_country)}
+            />
+          )}
+          <LeadFields key={added} country={country} isNew>
+            {(!needsOwner || Boolean(values.owner_id)) && <DuplicateWarning values={values} country={country} />}
+          </LeadFields>
+        </>
       )}
     </FormScreen>
   );
@@ -53,7 +67,8 @@ function EditLeadForm({ file }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const saveEdit = useEdit({ path: `/leads/${file.id}`, record: { ...file, consent: Boolean(file.consent) }, fields: editableFields() });
-  const country = phoneCountry(user, file.org_id);
+  // Another organisation's country is not known here, so its numbers need their country code.
+  const country = file.org_id === user.org_id ? user.default_country : null;
   const schema = leadSchema(country);
   return (
     <FormScreen
@@ -61,7 +76,7 @@ function EditLeadForm({ file }) {
       subtitle={fullName(file)}
       schema={schema}
       initialValues={formValues(file)}
-      disabledReason={useServerOnlyReason(file)}
+      disabledReason={useChangeBlocker(file)}
       onSubmit={(input) => saveEdit(schema.parse(input))}
       onSaved={() => navigation.goBack()}>
       {({ values }) => (

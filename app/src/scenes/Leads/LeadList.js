@@ -83,7 +83,7 @@ export function LeadList({ frame }) {
   const selecting = {
     title: t('select.count', { count: selection.leads.length }),
     actions: [
-      { label: t('select.all'), onPress: () => selection.add(leads.items) },
+      { label: t(leads.hasMore ? 'select.allLoaded' : 'select.all', { count: leads.items.length }), onPress: () => selection.add(leads.items) },
       { label: t('common:cancel'), onPress: selection.end },
     ],
     footer: bulk.actions.map(({ label, disabledReason, onPress }) => (
@@ -106,11 +106,11 @@ export function LeadList({ frame }) {
           />
         </>
       }>
-      <ActiveFilters leads={leads.items} />
+      <ActiveFilters />
       <PagedList ref={list} testID="lead-list" query={leads} renderItem={renderLead} empty={empty} keyboardDismissMode="on-drag" clearDisc />
       {canEdit && !selection.isOn && <AddDisc label={t('add')} onPress={addLead} />}
-      {isFiltering && <FilterSheet leads={leads.items} onClose={() => setFiltering(false)} />}
       {outcomeSheet}
+      {isFiltering && <FilterSheet onClose={() => setFiltering(false)} />}
       {menu.sheet}
       {bulk.sheet}
     </Screen>

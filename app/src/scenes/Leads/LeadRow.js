@@ -1,15 +1,14 @@
 import { fullName, isPriority } from '@admissions/rules';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flame from 'lucide-react-native/icons/flame';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Heading, Inline, StatusChip, Subline } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { wordFor } from '../../locales/words';
+import { PendingMark } from '../Unsent/PendingMark';
 
 /** "Canada · Master · September 2027", as far as it is known. */
-export const studyPlan = ({ country_interest, level, intake }) =>
-  [country_interest, level && wordFor('level', level), intake].filter(Boolean).join(' · ');
+const studyPlan = ({ country_interest, level, intake }) => [country_interest, level && wordFor('level', level), intake].filter(Boolean).join(' · ');
 
 /** Other props go to the Card. */
 export function LeadRow({ lead, ...rest }) {
@@ -26,9 +25,7 @@ export function LeadRow({ lead, ...rest }) {
         <StatusChip status={lead.status} />
         <Chip label={t('row.score', { score: lead.engagement_score })} {...(isPriority(lead) && { icon: Flame, tone: 'warning' })} />
         {lead.owner_id !== user.id && Boolean(lead.owner_name) && <Chip icon={UserRound} label={lead.owner_name} />}
-        {lead.pending && (
-          <Chip icon={CloudUpload} label={t(lead.refusal ? 'row.refused' : 'row.pending')} tone={lead.refusal ? 'danger' : 'warning'} />
-        )}
+        <PendingMark record={lead} />
       </Inline>
     </Card>
   );

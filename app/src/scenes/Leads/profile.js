@@ -27,6 +27,3 @@ export function formValues(lead = {}) {
   const valueOf = (field) => (PHONE_FIELDS.includes(field) ? fieldText(field, lead[field]) : lead[field]) ?? '';
   return { ...Object.fromEntries(LEAD_FIELDS.map((field) => [field, valueOf(field)])), consent: Boolean(lead.consent) };
 }
-
-/** The country in which a national number is read. Another organisation's is not known here, so its numbers need their country code. */
-export const phoneCountry = (user, orgId) => (orgId === user.org_id ? user.default_country : null);

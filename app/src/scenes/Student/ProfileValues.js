@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Card, Inline, ReadValue, SectionHeading } from '../../components';
 import { formatAgo, formatDate } from '../../locales/dates';
 import { fieldLabel, fieldText } from '../Leads/profile';
-import { useServerOnlyReason } from './useServerOnlyReason';
+import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 
 const GROUPS = {
   contact: ['phone', 'second_phone', 'email'],
@@ -39,12 +39,12 @@ function Group({ title, action, values }) {
 export function ProfileValues({ file, canEdit }) {
   const { t } = useTranslation('student');
   const navigation = useNavigation();
-  const disabledReason = useServerOnlyReason(file);
+  const disabledReason = useChangeBlocker(file);
   const edit = canEdit && { label: t('menu.edit'), icon: Pencil, disabledReason, onPress: () => navigation.navigate('LeadForm', { id: file.id }) };
 
   const valuesOf = (fields) =>
     fields
-      .filter((field) => file[field] != null || EXPECTED.includes(field))
+      .filter((field) => (field === 'consent_on' ? file.consent && file.consent_on : file[field]) || EXPECTED.includes(field))
       .map((field) => ({ label: fieldLabel(field), value: fieldText(field, file[field]), isWide: FULL_WIDTH.includes(field) }));
   const record = [
     { label: t('record.owner'), value: file.owner_name },

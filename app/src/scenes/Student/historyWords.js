@@ -1,3 +1,4 @@
+import { LEAD_FIELDS } from '@admissions/rules';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -38,7 +39,9 @@ const KINDS = {
   }),
   task_done: ({ title }) => ({ icon: CircleCheck, text: title }),
   merge: (details, t) => {
-    const dropped = Object.entries(details.not_picked).map(([field, value]) => `${fieldLabel(field)}: ${fieldText(field, value)}`);
+    const dropped = LEAD_FIELDS.filter((field) => field in details.not_picked).map(
+      (field) => `${fieldLabel(field)}: ${fieldText(field, details.not_picked[field])}`
+    );
     return {
       icon: Merge,
       values: { name: details.duplicate_name },
@@ -52,6 +55,8 @@ const KINDS = {
 };
 
 export function describeEvent({ kind, details }, t) {
+  // A phone's copy of the app can be older than the server.
+  if (!KINDS[kind]) return { icon: Flag, title: t('history.other') };
   const { icon, values, text } = KINDS[kind](details, t);
   return { icon, title: t(`history.${kind}`, values), text };
 }

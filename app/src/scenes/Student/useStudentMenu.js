@@ -7,7 +7,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { wordFor } from '../../locales/words';
 import { useMenuEntries } from '../Leads/useMenuEntries';
 import { STUDENT_ACTIONS } from './studentActions';
-import { useServerOnlyReason } from './useServerOnlyReason';
+import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 
 const holdsWork = ({ applications, documents, tasks, notes, conversation }) =>
   [applications, documents, tasks, notes, conversation].some((records) => records.length > 0);
@@ -20,7 +20,7 @@ export function useStudentMenu(file) {
   const { write } = useWrite();
   const openMenu = useActionMenu();
   const further = useMenuEntries(STUDENT_ACTIONS, { file });
-  const disabledReason = useServerOnlyReason(file);
+  const disabledReason = useChangeBlocker(file);
   const name = fullName(file);
   const statuses = nextStatuses(file.status);
 
