@@ -59,10 +59,10 @@ test('the status moves forward, converting needs an application, and the history
   await openLeadRow(page, 'Asha');
   await button(page, 'More actions').click();
   await pickFromMenu(page, 'Change status');
-  await pickFromMenu(page, 'Qualified');
+  await page.getByRole('radio', { name: 'Qualified' }).click();
   await button(page, 'Status: Qualified').click();
-  await expect(button(page, 'Contacted')).toHaveCount(0);
-  await pickFromMenu(page, 'Converted');
+  await expect(page.getByRole('radio')).toHaveText([/^Converted/, /^Lost/]);
+  await page.getByRole('radio', { name: 'Converted' }).click();
   await button(page.getByRole('dialog', { name: 'Add an application first' }), 'Cancel').click();
 
   await addApplication(newcomer, lead);

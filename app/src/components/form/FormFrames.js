@@ -1,34 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { Fill, Inline } from '../Layout';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
 import { Form } from './Form';
 import { useForm } from './useForm';
 import { mayLeave, useLeaveGuard } from './useLeaveGuard';
 
+const SECONDARY = { minHeight: 52, maxWidth: '62%' };
+
 function SubmitButtons({ form, submitLabel, secondary, disabledReason }) {
   const { t } = useTranslation();
   return (
-    <>
-      <Button
-        variant="filled"
-        label={submitLabel ?? t('save')}
-        busy={form.busyWith === 'save'}
-        disabledReason={disabledReason}
-        onPress={() => form.submit()}
-      />
+    // One row, because with the keyboard open a small phone has little height left for the fields.
+    <Inline top>
       {secondary && (
         <Button
           variant="text"
           compact
+          style={SECONDARY}
           label={secondary.label}
           busy={form.busyWith === secondary.intent}
           disabledReason={disabledReason}
           onPress={() => form.submit(secondary.intent)}
         />
       )}
-    </>
+      <Fill>
+        <Button
+          variant="filled"
+          label={submitLabel ?? t('save')}
+          busy={form.busyWith === 'save'}
+          disabledReason={disabledReason}
+          onPress={() => form.submit()}
+        />
+      </Fill>
+    </Inline>
   );
 }
 

@@ -1,7 +1,8 @@
 import { fullName, LIMITS, mayDeleteLead, nextStatuses } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, showError, showToast, useActionMenu } from '../../components';
+import { confirm, SelectSheet, showError, showToast, useActionMenu } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
 import { wordFor } from '../../locales/words';
@@ -21,6 +22,7 @@ export function useStudentMenu(file) {
   const openMenu = useActionMenu();
   const further = useMenuEntries(STUDENT_ACTIONS, { file });
   const disabledReason = useChangeBlocker(file);
+  const [isChoosingStatus, setChoosingStatus] = useState(false);
   const name = fullName(file);
   const statuses = nextStatuses(file.status);
 
@@ -56,11 +58,15 @@ export function useStudentMenu(file) {
     }, showError);
   }
 
-  const changeStatus = () =>
-    openMenu({
-      title: t('menu.status'),
-      actions: statuses.map((status) => ({ label: wordFor('status', status), disabledReason, onPress: () => moveTo(status) })),
-    });
+  const changeStatus = () => (disabledReason ? showToast(disabledReason) : setChoosingStatus(true));
+  const statusSheet = isChoosingStatus && (
+    <SelectSheet
+      title={t('menu.status')}
+      options={statuses.map((value) => ({ value, label: wordFor('status', value), description: t(`status.meanings.${value}`) }))}
+      onSelect={moveTo}
+      onClose={() => setChoosingStatus(false)}
+    />
+  );
 
   function open() {
     const actions = [
@@ -75,5 +81,5 @@ export function useStudentMenu(file) {
     openMenu({ title: name, actions: actions.filter(Boolean).map((action) => ({ ...action, disabledReason })) });
   }
 
-  return { open, changeStatus, sheet: further.sheet };
+  return { open, changeStatus, sheet: statusSheet || further.sheet };
 }
