@@ -8,14 +8,14 @@ import { useWrite } from '../../hooks/useWrite';
 import { formatDateTime } from '../../locales/dates';
 import { sentenceFor } from '../../locales/words';
 import { deviceTimeZone } from '../../services/device/timeZone';
-import { useServerOnlyReason } from '../Student/useServerOnlyReason';
+import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 import { NextAction } from './NextAction';
 
 /** The saved snapshot or, until one is made, what the built-in rules make of the file on the device. Key it by the file's id. */
 export function SnapshotCard({ file, canEdit }) {
   const { t } = useTranslation('snapshot');
   const { write, busy, error } = useWrite();
-  const disabledReason = useServerOnlyReason(file);
+  const disabledReason = useChangeBlocker(file);
   const [answer, setAnswer] = useState(null);
   const [tapped, setTapped] = useState([]);
 
