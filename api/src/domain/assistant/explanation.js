@@ -1,4 +1,4 @@
-import { CLOSED_STATUSES, dateInWords, fullName, localDate, MAX_SCORE, PRIORITY_SCORE, SCORE_SIGNALS, scoreLead, stageInWords } from '#rules';
+import { CLOSED_STATUSES, dateInWords, fullName, localDate, PRIORITY_SCORE, SCORE_SIGNALS, scoreLead, stageInWords } from '#rules';
 import { clock } from '../../clock.js';
 import { firstRow, sql } from '../../db/query.js';
 import { readFile } from '../leads/file.js';
@@ -18,11 +18,12 @@ function scoreSentences(file) {
   const earned = signals
     .filter(({ points }) => points > 0)
     .map(({ signal, count, points }) => `${points} for ${SIGNAL_WORDS[signal](count, SCORE_SIGNALS[signal].days)}`);
-  const reasons = earned.join(', ') || 'no incoming contact, upload, completed task or other activity is recent enough to count';
+  const reasons = earned.join('; ') || 'no incoming contact, upload, completed task or other activity is recent enough to count';
+  const isCapped = signals.reduce((sum, { points }) => sum + points, 0) > score;
   const priority = CLOSED_STATUSES.includes(file.status)
     ? `A ${file.status} lead is never a priority.`
     : `That is ${score >= PRIORITY_SCORE ? 'a priority lead' : 'not a priority lead'}: priority starts at ${PRIORITY_SCORE}.`;
-  return `The score is ${score} of at most ${MAX_SCORE}: ${reasons}. ${priority}`;
+  return `The score is ${score}${isCapped ? ', the most it can be' : ''} (${reasons}). ${priority}`;
 }
 
 /** What the record says about a lead's status and score. It gives no reason that the record does not hold. */

@@ -1,4 +1,4 @@
-import { fullName, LIMITS } from '@admissions/rules';
+import { formatPhone, fullName, LIMITS } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Body, Button, Card, Chip, Heading, Inline, MenuRow, Stack } from '../../components';
@@ -6,7 +6,7 @@ import { useLeadFilters } from '../../hooks/useLeadFilters';
 import { filterInWords } from '../Leads/filterInWords';
 import { LeadRow } from '../Leads/LeadRow';
 
-const tellingDetails = ({ city, phone, email, owner_name }) => [city, phone ?? email, owner_name].filter(Boolean).join(' · ');
+const tellingDetails = ({ city, phone, email, owner_name }) => [city, phone ? formatPhone(phone) : email, owner_name].filter(Boolean).join(' · ');
 
 function OpenList({ filter }) {
   const { t } = useTranslation('copilot');

@@ -59,9 +59,10 @@ export function CopilotScreen() {
   const { turns, ask, retry } = useQuestions();
   const disabledReason = useOfflineReason();
   const scroll = useRef(null);
+  const showNewest = () => turns.length > 0 && scroll.current?.scrollToEnd();
   return (
     <Screen title={t('title')} footer={<QuestionBox onAsk={ask} disabledReason={disabledReason} />}>
-      <ScrollBody ref={scroll} gap={20} onContentSizeChange={() => turns.length > 0 && scroll.current.scrollToEnd()}>
+      <ScrollBody ref={scroll} gap={20} onContentSizeChange={showNewest} onLayout={showNewest}>
         {turns.length === 0 && <Introduction onAsk={ask} disabledReason={disabledReason} />}
         {turns.map((turn) => (
           <Turn key={turn.id} turn={turn} onAsk={ask} onRetry={() => retry(turn)} disabledReason={disabledReason} />

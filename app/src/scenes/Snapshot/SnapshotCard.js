@@ -11,6 +11,23 @@ import { deviceTimeZone } from '../../services/device/timeZone';
 import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 import { NextAction } from './NextAction';
 
+/** A line such as "Last contact: …" gets its label in bold. */
+function Summary({ text }) {
+  return (
+    <Stack gap={4}>
+      {text.split(/\n+/).map((line, index) => {
+        const [label = ''] = line.match(/^[^:.]{1,24}:/) ?? [];
+        return (
+          <Subline key={index} tone="text">
+            <Label>{label}</Label>
+            {line.slice(label.length)}
+          </Subline>
+        );
+      })}
+    </Stack>
+  );
+}
+
 /** The saved snapshot or, until one is made, what the built-in rules make of the file on the device. Key it by the file's id. */
 export function SnapshotCard({ file, canEdit }) {
   const { t } = useTranslation('snapshot');
@@ -43,7 +60,7 @@ export function SnapshotCard({ file, canEdit }) {
         </Inline>
         {error && <Banner tone="danger" message={error.isGone ? sentenceFor(error) : t('unavailable')} />}
         {saved?.file_changed && <Label tone="warning">{t('changed')}</Label>}
-        <Subline tone="text">{summary}</Subline>
+        <Summary text={summary} />
         <Stack gap={0}>
           <Label>{t('nextActions')}</Label>
           {next_actions.map((action) => (
