@@ -46,7 +46,8 @@ async function markedStudent(marker) {
   as.workspace.setClock(inDays(0.02));
   await as.workspace.runJobs();
   await counsellor.must.patch(`/tasks/${linkedLater.id}`, { lead_id: lead.id });
-  await rows(sql`insert into snapshots (lead_id, summary, next_actions, generated_at) values (${lead.id}, ${marker}, '[]', now())`);
+  await counsellor.must.post(`/leads/${lead.id}/snapshot`);
+  await rows(sql`update snapshots set summary = ${marker} where lead_id = ${lead.id}`);
 
   const planted = await placesHolding(marker);
   for (const place of ['leads', 'lead_events', 'notes', 'documents', 'notifications', 'snapshots', 'stage_events', 'a file'])

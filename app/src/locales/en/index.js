@@ -1,10 +1,14 @@
 // One namespace a file, in alphabetical order.
 export { default as access } from './access.json';
+export { default as accounts } from './accounts.json';
 export { default as applications } from './applications.json';
+export { default as audit } from './audit.json';
+export { default as catalogue } from './catalogue.json';
 export { default as common } from './common.json';
 export { default as contact } from './contact.json';
 export { default as conversation } from './conversation.json';
 export { default as copilot } from './copilot.json';
+export { default as dashboard } from './dashboard.json';
 export { default as documents } from './documents.json';
 export { default as duplicates } from './duplicates.json';
 export { default as editing } from './editing.json';
@@ -15,6 +19,7 @@ export { default as leads } from './leads.json';
 export { default as more } from './more.json';
 export { default as notes } from './notes.json';
 export { default as notifications } from './notifications.json';
+export { default as permissions } from './permissions.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
 export { default as snapshot } from './snapshot.json';

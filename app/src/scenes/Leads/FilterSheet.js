@@ -47,7 +47,10 @@ export function FilterSheet({ onClose }) {
       <Labelled control={ChoiceChips} label={t('filters.status')} options={optionsFor('status', LEAD_STATUSES)} clearable {...bound('status')} />
       <SwitchRow label={t('filters.priority')} description={t('filters.priorityHelp')} {...bound('priority')} />
       {user.role === 'admin' && (
-        <Labelled control={CounsellorSelect} label={t('filters.owner')} placeholder={t('filters.any')} clearable {...bound('owner')} />
+        <>
+          <SwitchRow label={t('active.needs_owner')} description={t('filters.needsOwnerHelp')} {...bound('needs_owner')} />
+          <Labelled control={CounsellorSelect} label={t('filters.owner')} placeholder={t('filters.any')} clearable {...bound('owner')} />
+        </>
       )}
       {KEYED_FILTERS.map((key) => (
         <Labelled

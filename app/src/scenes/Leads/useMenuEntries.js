@@ -5,7 +5,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 
 /**
- * Turns entries of {label, allow(user, props), danger?, screen | Sheet} into a menu's `actions`, and gives the `sheet` to render.
+ * Turns entries of {label, allow(user, props), danger?, screen with params?(props) | Sheet} into a menu's `actions`, and gives the `sheet` to render.
  * `label` is a translation key, a Sheet gets `props` and `onClose`, and every entry needs a connection.
  */
 export function useMenuEntries(entries, props) {
@@ -21,7 +21,7 @@ export function useMenuEntries(entries, props) {
       label: t(entry.label),
       danger: entry.danger,
       disabledReason: !online && t('needsConnection'),
-      onPress: () => (entry.screen ? navigation.navigate(entry.screen) : setOpened(entry)),
+      onPress: () => (entry.screen ? navigation.navigate(entry.screen, entry.params?.(props)) : setOpened(entry)),
     }));
 
   return { actions, sheet: opened && <opened.Sheet {...props} onClose={() => setOpened(null)} /> };
