@@ -1,6 +1,6 @@
 import { issuesByField } from '#rules';
 
-const STATUS_BY_CODE = {
+export const STATUS_BY_CODE = {
   invalid: 400,
   bad_credentials: 401,
   signed_out: 401,

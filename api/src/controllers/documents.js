@@ -102,6 +102,7 @@ export const documentRoutes = [
     path: '/documents/:id/file',
     summary: "A document's bytes. Each view goes on the audit trail.",
     access: 'read_leads',
+    sendsFile: true,
     handle: sendDocument,
   },
 ];

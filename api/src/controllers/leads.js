@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choice, LEAD_FIELDS, LEAD_STATUSES, leadChangesSchema, leadFiltersSchema, leadSchema, optional, recordId } from '#rules';
+import { choice, LEAD_FIELDS, LEAD_STATUSES, leadChangesSchema, leadFiltersSchema, leadSchema, optional, recordId, shortText } from '#rules';
 import { pageFields } from '../db/paging.js';
 import { duplicatesOf, duplicatesOfTyped } from '../domain/leads/duplicates.js';
 import { readFile } from '../domain/leads/file.js';
@@ -43,7 +43,7 @@ export const leadRoutes = [
     path: '/leads/duplicate-check',
     summary: 'Leads with the phone or email being typed. It is a POST to keep those out of URLs.',
     access: 'work_leads',
-    body: z.object({ phone: z.unknown().optional(), email: z.unknown().optional(), lead_id: optional(recordId()), ...ownerField }),
+    body: z.object({ phone: optional(shortText()), email: optional(shortText()), lead_id: optional(recordId()), ...ownerField }),
     transaction: false,
     handle: async ({ user, body }) => ({ data: await duplicatesOfTyped(user, body) }),
   },

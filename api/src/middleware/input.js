@@ -1,15 +1,16 @@
 import express from 'express';
 import { z } from 'zod';
-import { isTimeZone, LIMITS, optional, recordId } from '#rules';
+import { earlierValue, isTimeZone, LIMITS, optional, recordId } from '#rules';
 import { notAvailable, parseOrRefuse } from '../refusal.js';
 
 const id = recordId();
 
-export const readJson = express.json({ limit: LIMITS.jsonBytes });
+// A body of another type would be passed over, and an edit would then report success having changed nothing.
+export const readJson = express.json({ limit: LIMITS.jsonBytes, type: () => true });
 
 /** The fields that every create and every edit take besides their own. */
 export const createFields = { id: optional(recordId()) };
-export const editFields = { was: z.record(z.string(), z.unknown(), 'Send the earlier values as an object.').optional() };
+export const editFields = { was: z.record(z.string(), earlierValue(), 'Send the earlier values as an object.').optional() };
 
 /** For fields that an edit must refuse rather than pass over, lest the sender believe that they changed. */
 export const unchangeable = (...fields) =>

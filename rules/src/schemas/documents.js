@@ -6,7 +6,7 @@ export const DOCUMENT_TOO_LARGE = `This file is too large. Documents must be ${L
 export const DOCUMENT_WRONG_TYPE = 'Documents must be PDF, JPG or PNG.';
 
 // Marks that turn the text's direction round can make one ending look like another. Joiners stay, as some scripts spell with them.
-const DISGUISING = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
+const DISGUISING = /(?!\0)[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 const NO_NAME = 'Give the document a name.';
 
 const documentName = () =>

@@ -29,6 +29,12 @@ export const longText = (missing = 'Write something first.') => boundedText(miss
 /** A field that may be left out or cleared. A form's empty text clears it. */
 export const optional = (field) => z.preprocess((value) => (isBlank(value) ? null : value), field.nullable()).optional();
 
+/** What any field can have held, as an edit reports it. */
+export function earlierValue() {
+  const text = storableText().max(LIMITS.longText, 'This is too long to be an earlier value.');
+  return z.union([text, z.array(text), z.number(), z.boolean(), z.null()], 'Send the value that this field had.');
+}
+
 export const choice = (values, missing = 'Choose one.') => z.enum(values, whenMissing(missing, `Choose one of: ${values.join(', ')}.`));
 
 export const flag = () => z.boolean('This must be true or false.');
