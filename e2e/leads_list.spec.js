@@ -1,9 +1,24 @@
 import { addLead } from '../api/test/support/records.js';
+import { offlineBar, wholeCaseloadSaved } from './support/connection.js';
 import { expect, test } from './support/fixtures.js';
 import { leadRows, openLeadRow, pageTitle, pickFromMenu } from './support/leads.js';
 import { button, choose, expectAccessible, field } from './support/screens.js';
 
 const searchBox = (page) => page.getByRole('searchbox', { name: 'Name, phone or email' });
+const nameOf = (number) => `Walk ${String(number).padStart(2, '0')}`;
+
+async function scrollTo(page, name) {
+  const row = leadRows(page).filter({ hasText: name });
+  await expect(async () => {
+    await leadRows(page)
+      .first()
+      .evaluate((first) => first.closest('[tabindex="0"]').scrollBy(0, 500));
+    await expect(row).toHaveCount(1, { timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await expect(row).toBeInViewport();
+  return row;
+}
 
 test('search finds a student however the name or phone is typed, and filters narrow it', async ({ page, signIn, apiAs }) => {
   const newcomer = await apiAs('newcomer');
@@ -42,7 +57,6 @@ test('search finds a student however the name or phone is typed, and filters nar
 
 test('the list keeps its place, search and filters, and next and previous follow it across pages', async ({ page, signIn, apiAs }) => {
   const newcomer = await apiAs('newcomer');
-  const nameOf = (number) => `Walk ${String(number).padStart(2, '0')}`;
   for (let number = 1; number <= 54; number += 1) await addLead(newcomer, { first_name: nameOf(number) });
   await signIn('admin', 'leads');
   await searchBox(page).fill('walk');
@@ -52,18 +66,12 @@ test('the list keeps its place, search and filters, and next and previous follow
   await button(page, 'Show leads').click();
   await expect(leadRows(page).filter({ hasText: nameOf(1) })).toBeInViewport();
 
-  const row = leadRows(page).filter({ hasText: nameOf(30) });
-  await expect(async () => {
-    await leadRows(page)
-      .first()
-      .evaluate((first) => first.closest('[tabindex="0"]').scrollBy(0, 400));
-    await expect(row).toBeInViewport({ ratio: 1, timeout: 100 });
-  }).toPass({ intervals: [0] });
+  const row = await scrollTo(page, nameOf(44));
   const place = await row.boundingBox();
-  await openLeadRow(page, nameOf(30));
+  await openLeadRow(page, nameOf(44));
   await button(page, 'Previous student').click();
-  await expect(pageTitle(page, nameOf(29))).toBeVisible();
-  for (let number = 30; number <= 54; number += 1) await button(page, 'Next student').click();
+  await expect(pageTitle(page, nameOf(43))).toBeVisible();
+  for (let number = 44; number <= 54; number += 1) await button(page, 'Next student').click();
   await expect(pageTitle(page, nameOf(54))).toBeVisible();
   await expect(button(page, 'Next student')).toBeDisabled();
 
@@ -71,6 +79,22 @@ test('the list keeps its place, search and filters, and next and previous follow
   await expect.poll(() => row.boundingBox()).toEqual(place);
   await expect(searchBox(page)).toHaveValue('walk');
   await expect(button(page, `Remove Counsellor: ${newcomer.user.full_name}`)).toBeVisible();
+});
+
+test('the list keeps its place when the signal returns', async ({ page, context, signIn, apiAs }) => {
+  const newcomer = await apiAs('newcomer');
+  for (let number = 80; number >= 1; number -= 1) await addLead(newcomer, { first_name: nameOf(number) });
+  await signIn('newcomer', 'leads');
+  await wholeCaseloadSaved(page, newcomer);
+  await context.setOffline(true);
+  await expect(offlineBar(page)).toBeVisible();
+  const row = await scrollTo(page, nameOf(66));
+
+  const secondPage = page.waitForResponse(/\/leads\?.*cursor=/);
+  await context.setOffline(false);
+  await secondPage;
+  await expect(offlineBar(page)).toHaveCount(0);
+  await expect(row).toBeInViewport();
 });
 
 test('a note is added from a row without opening the file', async ({ page, signIn, apiAs }) => {

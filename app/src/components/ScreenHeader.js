@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from './Button';
 import { Fill, Inline, Stack } from './Layout';
-import { Strong, Subline, Title } from './Text';
+import { Heading, Strong, Subline, Title } from './Text';
 import { Touchable } from './Touchable';
 
 function HeaderAction({ label, icon, busy, onPress, ...rest }) {
@@ -18,8 +18,9 @@ function HeaderAction({ label, icon, busy, onPress, ...rest }) {
 }
 
 /** With a back arrow the actions share its row, above the title; without one they share the title's. */
-export function ScreenHeader({ title, subtitle, onBack, actions = [], children }) {
+export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = [], children }) {
   const { t } = useTranslation();
+  const Words = smallTitle ? Heading : Title;
   const buttons = (
     <Actions gap={0}>
       {actions.filter(Boolean).map((action) => (
@@ -39,9 +40,9 @@ export function ScreenHeader({ title, subtitle, onBack, actions = [], children }
         <TitleLine $tall={!onBack}>
           <Fill gap={2}>
             {Boolean(title) && (
-              <Title role="heading" tone="onHeader" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+              <Words role="heading" tone="onHeader" numberOfLines={smallTitle ? 2 : 3} maxFontSizeMultiplier={1.4}>
                 {title}
-              </Title>
+              </Words>
             )}
             {Boolean(subtitle) && (
               <Subline tone="onHeader" numberOfLines={2}>

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import dayjs from 'dayjs';
+import Flame from 'lucide-react-native/icons/flame';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddDisc, QueryState, Screen, ScrollBody, Stack } from '../../components';
@@ -59,6 +60,7 @@ export function HomeScreen({ navigation }) {
               <HomeSection
                 {...section('priority')}
                 shown={TOP_LEADS}
+                emptyIcon={Flame}
                 renderRow={(lead) => (
                   <LeadRow
                     lead={lead}

@@ -1,9 +1,9 @@
 import { can, fullName, LIMITS } from '@admissions/rules';
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddDisc, Button, Checkbox, PagedList, Screen, SearchPill, useActionMenu } from '../../components';
 import { useLeadFilters } from '../../hooks/useLeadFilters';
@@ -16,6 +16,7 @@ import { FilterSheet } from './FilterSheet';
 import { BULK_ACTIONS, LEAD_MENU } from './leadMenu';
 import { LeadRow } from './LeadRow';
 import { QuickAddButton } from './QuickAddButton';
+import { useKeptPlace } from './useKeptPlace';
 import { useMenuEntries } from './useMenuEntries';
 import { useSelection } from './useSelection';
 
@@ -43,7 +44,8 @@ export function LeadList({ frame }) {
   const { user } = useSession();
   const { filters, changeFilters } = useLeadFilters();
   const leads = useLeadList(filters);
-  const openLead = useOpenLead(leads.items, leads.hasMore && filters);
+  const list = useKeptPlace(leads, filters);
+  const openLead = useOpenLead(list.items, leads.hasMore && filters);
   const openMenu = useActionMenu();
   const selection = useSelection();
   const { contact, sheet: outcomeSheet } = useContact();
@@ -53,12 +55,6 @@ export function LeadList({ frame }) {
   const canEdit = can(user, 'work_leads');
   const addLead = () => navigation.navigate('LeadForm');
   const empty = useEmptyState(canEdit, addLead);
-
-  const list = useRef(null);
-  useScrollToTop(list);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
 
   function renderLead(lead) {
     if (!selection.isOn)
@@ -107,7 +103,7 @@ export function LeadList({ frame }) {
         </>
       }>
       <ActiveFilters />
-      <PagedList ref={list} testID="lead-list" query={leads} renderItem={renderLead} empty={empty} keyboardDismissMode="on-drag" clearDisc />
+      <PagedList {...list} testID="lead-list" renderItem={renderLead} empty={empty} keyboardDismissMode="on-drag" clearDisc />
       {canEdit && !selection.isOn && <AddDisc label={t('add')} onPress={addLead} />}
       {outcomeSheet}
       {isFiltering && <FilterSheet onClose={() => setFiltering(false)} />}

@@ -10,6 +10,8 @@ import { PendingMark } from '../Unsent/PendingMark';
 /** "Canada · Master · September 2027", as far as it is known. */
 const studyPlan = ({ country_interest, level, intake }) => [country_interest, level && wordFor('level', level), intake].filter(Boolean).join(' · ');
 
+const TAGS = { marginTop: 2 };
+
 /** Other props go to the Card. */
 export function LeadRow({ lead, ...rest }) {
   const { t } = useTranslation('leads');
@@ -21,7 +23,7 @@ export function LeadRow({ lead, ...rest }) {
       <Subline numberOfLines={1} tone={plan ? 'primary' : 'quiet'}>
         {plan || t('row.noDestination')}
       </Subline>
-      <Inline wrap gap={6}>
+      <Inline wrap gap={6} style={TAGS}>
         <StatusChip status={lead.status} />
         <Chip label={t('row.score', { score: lead.engagement_score })} {...(isPriority(lead) && { icon: Flame, tone: 'warning' })} />
         {lead.owner_id !== user.id && Boolean(lead.owner_name) && <Chip icon={UserRound} label={lead.owner_name} />}

@@ -39,7 +39,7 @@ export function HistorySegment({ file }) {
       query={history}
       gap={0}
       renderItem={(event, index) => <HistoryRow event={event} isLast={index === history.items.length - 1} />}
-      empty={{ icon: Clock, title: t('history.empty'), message: t(file.pending ? 'pending' : 'history.emptyHelp') }}
+      empty={{ icon: Clock, title: t('history.empty'), message: t(file.pending ? 'history.pending' : 'history.emptyHelp') }}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, ScrollBody } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
-import { SnapshotCard } from '../Snapshot/SnapshotCard';
 import { DuplicateFlag } from '../Duplicates/DuplicateFlag';
+import { SnapshotCard } from '../Snapshot/SnapshotCard';
 import { ProfileValues } from './ProfileValues';
 
 export function ProfileSegment({ file, canEdit }) {
@@ -11,7 +11,7 @@ export function ProfileSegment({ file, canEdit }) {
   return (
     <ScrollBody onRefresh={refresh}>
       <DuplicateFlag file={file} />
-      {file.pending && <Banner tone={file.refusal ? 'danger' : 'warning'} message={file.refusal ?? t('pending')} />}
+      {Boolean(file.refusal) && <Banner tone="danger" title={t('unsent:mark.refused')} message={file.refusal} />}
       {!file.owner_active && <Banner tone="warning" message={t('needsOwner', { owner: file.owner_name })} />}
       <SnapshotCard key={file.id} file={file} canEdit={canEdit} />
       <ProfileValues file={file} canEdit={canEdit} />

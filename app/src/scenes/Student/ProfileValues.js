@@ -11,7 +11,7 @@ const GROUPS = {
   contact: ['phone', 'second_phone', 'email'],
   plan: ['country_interest', 'level', 'intake'],
   origin: ['source', 'city', 'state', 'region'],
-  personal: ['date_of_birth', 'nationality', 'guardian_name', 'guardian_phone', 'consent', 'consent_on', 'education'],
+  personal: ['first_name', 'last_name', 'date_of_birth', 'nationality', 'guardian_name', 'guardian_phone', 'consent', 'consent_on', 'education'],
 };
 
 /** These are shown even when blank, as a prompt to ask. */

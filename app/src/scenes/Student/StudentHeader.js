@@ -4,16 +4,21 @@ import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon, Inline, Label, Touchable } from '../../components';
 import { wordFor } from '../../locales/words';
 import { ContactButtons } from '../Contact/ContactButtons';
 import { ScoreSheet } from './ScoreSheet';
 
+// Below this width the pills go without their icons, so that the line does not wrap.
+const ROOMY_WIDTH = 370;
+
 /** One line under the name: the status, the score and the ways to reach the student. */
 export function StudentHeader({ file, canEdit, onChangeStatus }) {
   const { t } = useTranslation('student');
   const [showsScore, setShowsScore] = useState(false);
+  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const status = wordFor('status', file.status);
   const score = file.engagement_score;
   return (
@@ -24,7 +29,7 @@ export function StudentHeader({ file, canEdit, onChangeStatus }) {
             <Target label={t('status.change', { status })} onPress={onChangeStatus}>
               <Pill>
                 <Label tone="onHeader">{status}</Label>
-                <Icon icon={ChevronDown} tone="onHeader" size={16} />
+                {isRoomy && <Icon icon={ChevronDown} tone="onHeader" size={16} />}
               </Pill>
             </Target>
           ) : (
@@ -34,7 +39,7 @@ export function StudentHeader({ file, canEdit, onChangeStatus }) {
           )}
           <Target label={t('score.explain', { score })} onPress={() => setShowsScore(true)}>
             <Pill>
-              <Icon icon={isPriority(file) ? Flame : Gauge} tone="onHeader" size={16} />
+              {isRoomy && <Icon icon={isPriority(file) ? Flame : Gauge} tone="onHeader" size={16} />}
               <Label tone="onHeader">{score}</Label>
             </Pill>
           </Target>
@@ -60,7 +65,9 @@ const Target = styled(Touchable)`
 const Pill = styled.View`
   flex-direction: row;
   align-items: center;
+  justify-content: center;
   gap: 4px;
+  min-width: ${({ theme }) => theme.target}px;
   padding: 6px 11px;
   border-radius: 17px;
   border-width: 1px;
