@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 // The depth is noted in steps, so that scrolling seldom renders the screen.
 const STEP = 10;
+const AT_ONCE = { minimumViewTime: 0 };
 
 /**
  * A PagedList's props that keep the reader's place until `filters` change.
@@ -30,5 +31,5 @@ export function useKeptPlace(leads, filters) {
     if (viewableItems.length > 0) setDepth(Math.floor(viewableItems.at(-1).index / STEP) * STEP);
   }, []);
 
-  return { ref, query: leads, items: isBehind ? shown.current.items : items, onViewableItemsChanged };
+  return { ref, query: leads, items: isBehind ? shown.current.items : items, onViewableItemsChanged, viewabilityConfig: AT_ONCE };
 }
