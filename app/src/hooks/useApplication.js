@@ -17,7 +17,7 @@ export function useApplicationNotes(id) {
   const read = useServerList(id && '/notes', { application_id: id });
   const file = useSavedFileHolding(id);
   const savedNotes = !read.answered && !read.gone ? file?.notes : undefined;
-  const changes = useChanges(read.asOf ?? 0);
+  const changes = useChanges(({ record }) => record.application_id === id, read.asOf ?? 0);
 
   const items = useMemo(() => {
     const onApplication = (notes) => notes.filter((note) => note.application_id === id);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { recordsOf, uniqueById } from '../services/outbox/changes';
+import { isLeadChange, recordsOf, uniqueById } from '../services/outbox/changes';
 import { useChanges } from './reading/useAccount';
 import { useSavedData } from './reading/useSavedData';
 import { useOnline } from './useOnline';
@@ -36,7 +36,7 @@ function useServerMatches(typed) {
  */
 export function useDuplicateCheck(typed) {
   const { saved, kept } = useSavedData();
-  const changes = useChanges();
+  const changes = useChanges(isLeadChange);
   const isWhole = Boolean(typed?.phone || typed?.email);
   const fromServer = useServerMatches(isWhole ? typed : null);
   if (fromServer) return fromServer;

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { adjustedCounts, listedTasks, savedHome } from '../services/caseload/views';
 import { deviceTimeZone } from '../services/device/timeZone';
+import { isTaskChange } from '../services/outbox/changes';
 import { useAccount, useChanges } from './reading/useAccount';
 import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
 import { statusOf, useServerRecord } from './reading/useServerRead';
@@ -27,7 +28,7 @@ export function useHome() {
 
   const read = useServerRecord('/home', { tz: deviceTimeZone() }, { persist: false, onAnswer, ...TIME_SENSITIVE });
   const source = usePrefersSaved(read) && hasTasks && saved;
-  const changes = useChanges(source ? undefined : read.asOf);
+  const changes = useChanges(isTaskChange, source ? undefined : read.asOf);
 
   const data = useMemo(() => {
     const scope = { belongs: (task) => task.assignee_id === user.id, now };

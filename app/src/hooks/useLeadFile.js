@@ -1,18 +1,18 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { rescored } from '../services/caseload/views';
 import { recordsOf, withFileChanges, withNewest } from '../services/outbox/changes';
 import { useAccount, useChanges, useIsUnsent } from './reading/useAccount';
-import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData, useSavedFile } from './reading/useSavedData';
+import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedFile } from './reading/useSavedData';
 import { pagingOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
 
 const NO_ITEMS = [];
 const OLDER_PAGE = 200;
+const SCROLL_PAUSE_MS = 150;
 /** Long enough for the parts of one screen to share a request. */
 const FRESH_MS = 2000;
 
 function useFile(id, queryOptions) {
-  const { caseload } = useAccount().account;
-  const { kept } = useSavedData();
+  const { caseload, keepsCaseload } = useAccount().account;
   const savedFile = useSavedFile(id);
   const now = useNow();
 
@@ -21,10 +21,11 @@ function useFile(id, queryOptions) {
     if (data) caseload.saveOpenedFile(data, asOf);
   }
 
-  const read = useServerRecord(id && `/leads/${id}`, null, { enabled: !useIsUnsent(id), persist: !kept, onAnswer, ...queryOptions });
+  const read = useServerRecord(id && `/leads/${id}`, null, { enabled: !useIsUnsent(id), persist: !keepsCaseload(), onAnswer, ...queryOptions });
   const fromSaved = (usePrefersSaved(read) || savedFile?.revision > read.data?.revision) && Boolean(savedFile);
   const known = fromSaved ? savedFile : read.data;
-  const changes = useChanges(fromSaved ? undefined : (read.asOf ?? 0));
+  const isOwn = ({ record }) => Boolean(id) && [record.id, record.lead_id].some((other) => other === id || (known && other === known.id));
+  const changes = useChanges(isOwn, fromSaved ? undefined : (read.asOf ?? 0));
 
   const data = useMemo(() => {
     const created = recordsOf('lead', changes).find((lead) => lead.id === id);
@@ -37,6 +38,15 @@ function useFile(id, queryOptions) {
 }
 
 export const useLeadFile = (id) => useFile(id, { staleTime: FRESH_MS, ...TIME_SENSITIVE });
+
+/** For a row: reads its saved file off the disk once scrolling pauses, so that a tap draws the file in its first render. */
+export function useFileAtHand(id) {
+  const { caseload } = useAccount().account;
+  useEffect(() => {
+    const timer = setTimeout(() => caseload.state.get().leads.has(id) && caseload.openFile(id), SCROLL_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [caseload, id]);
+}
 
 /** Starts from the page inside the file. Scrolling reads the list from its top, so that nothing added since can leave a gap. */
 function useFileList(id, name, { path, params, timeField }) {

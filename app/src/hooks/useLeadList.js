@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { findLeads, suggestionsFrom, withNewLeads } from '../services/caseload/views';
-import { recordsOf } from '../services/outbox/changes';
+import { isLeadChange, recordsOf } from '../services/outbox/changes';
 import { useChanges } from './reading/useAccount';
 import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
 import { listStatusOf, useServerList, useServerRecord } from './reading/useServerRead';
@@ -22,7 +22,7 @@ export function useLeadList(givenFilters = {}) {
   // Lost leads are not saved, so finding nothing is believed only when the server cannot be asked.
   const fromSaved = Boolean(found) && (found.length > 0 || (hasLeads && Boolean(read.failure)));
   const rows = fromSaved ? found : read.items;
-  const changes = useChanges(fromSaved ? undefined : (read.asOf ?? 0));
+  const changes = useChanges(isLeadChange, fromSaved ? undefined : (read.asOf ?? 0));
   const items = useMemo(() => withNewLeads(rows, changes, filters), [rows, changes, filters]);
 
   return { items, ...listStatusOf(read, fromSaved, read.answered || items.length > 0, loading) };
@@ -32,6 +32,6 @@ export function useLeadList(givenFilters = {}) {
 export function useLeadSuggestions() {
   const { data } = useServerRecord('/leads/suggestions');
   const { leads } = useSavedData().saved;
-  const changes = useChanges();
+  const changes = useChanges(isLeadChange);
   return useMemo(() => suggestionsFrom(data, [...leads.values(), ...recordsOf('lead', changes)]), [data, leads, changes]);
 }

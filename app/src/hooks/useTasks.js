@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { adjustedCounts, countGroups, groupTasks, listedTasks } from '../services/caseload/views';
 import { deviceTimeZone } from '../services/device/timeZone';
-import { compareTasks, recordsOf, withTaskChanges } from '../services/outbox/changes';
+import { compareTasks, isTaskChange, recordsOf, withTaskChanges } from '../services/outbox/changes';
 import { useAccount, useChanges, useIsUnsent } from './reading/useAccount';
 import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData, useSavedFile, useSavedFileHolding } from './reading/useSavedData';
 import { listStatusOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
@@ -28,7 +28,7 @@ export function useTaskList(filters = {}) {
   const read = useServerList('/tasks', { ...filters, tz: deviceTimeZone() }, { enabled: !leadIsUnsent, persist: !kept, onAnswer, ...TIME_SENSITIVE });
   const savedTasks = lead_id ? (leadIsUnsent ? NO_TASKS : file?.tasks) : hasTasks && saved.tasks;
   const source = usePrefersSaved(read) && savedTasks;
-  const changes = useChanges(source ? undefined : (read.asOf ?? 0));
+  const changes = useChanges(isTaskChange, source ? undefined : (read.asOf ?? 0));
   const listed = read.stale ? NO_TASKS : read.items;
   const serverCounts = read.extra.counts;
 
@@ -56,7 +56,7 @@ export function useTask(id) {
   const read = useServerRecord(id && `/tasks/${id}`, null, { enabled: !useIsUnsent(id), persist: !kept, onAnswer });
   const savedTask = usePrefersSaved(read) && (saved.tasks.get(id) ?? file?.tasks.find((task) => task.id === id));
   const known = savedTask || read.data;
-  const changes = useChanges(savedTask ? undefined : (read.asOf ?? 0));
+  const changes = useChanges(isTaskChange, savedTask ? undefined : (read.asOf ?? 0));
 
   const data = useMemo(
     () => (read.gone ? undefined : withTaskChanges(known ? [known] : [], changes, (task) => task.id === id)[0]),
@@ -69,7 +69,7 @@ export function useTask(id) {
 export function useOwnTasks() {
   const { user } = useAccount();
   const { saved, hasTasks, loading } = useSavedData();
-  const changes = useChanges();
+  const changes = useChanges(isTaskChange);
   return useMemo(() => {
     if (loading || (!hasTasks && !recordsOf('task', changes).length)) return undefined;
     return withTaskChanges([...saved.tasks.values()], changes, (task) => task.assignee_id === user.id).filter((task) => !task.done);

@@ -26,9 +26,9 @@ test('the whole caseload but lost leads is saved, and reopens offline with no re
   const kept = (await api.all('/leads')).filter(({ status }) => status !== 'lost');
   expect(phone.services.session.get().user).toEqual(api.user);
   expect(ids(phone.saved.leads.values()).sort()).toEqual(ids(kept).sort());
-  expect(phone.saved.files.size).toBe(0);
+  expect(phone.account.caseload.openFiles.get().size).toBe(0);
   await phone.account.caseload.openFile(kept[0].id);
-  expect(phone.saved.files.get(kept[0].id)).toEqual(await api.get(`/leads/${kept[0].id}`));
+  expect(phone.account.caseload.openFiles.get().get(kept[0].id)).toEqual(await api.get(`/leads/${kept[0].id}`));
 });
 
 test('search, filters and sorting give the same leads in the same order as the server', async () => {
@@ -80,7 +80,11 @@ test('a sent write stays in the saved file although the signal goes before the n
   phone.goOffline();
   await phone.restart();
   await phone.account.caseload.openFile(lead.id);
-  expect(phone.saved.files.get(lead.id)).toMatchObject({ notes: [{ body: 'Just in time' }], tasks: [{ id: task.id }], counts: { notes: 1 } });
+  expect(phone.account.caseload.openFiles.get().get(lead.id)).toMatchObject({
+    notes: [{ body: 'Just in time' }],
+    tasks: [{ id: task.id }],
+    counts: { notes: 1 },
+  });
   expect(phone.saved.tasks.has(task.id)).toBe(true);
 });
 

@@ -1,4 +1,4 @@
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { useRecoilValue } from '../../recoil/recoil';
 import { sessionAtom } from '../../recoil/session';
 import { changesSince } from '../../services/outbox/changes';
@@ -12,11 +12,27 @@ export function useAccount() {
   return current.account ? current : first;
 }
 
-/** This device's writes that an answer from `asOf` cannot include. Saved data lacks only what is still queued. */
-export function useChanges(asOf = Infinity) {
+const sameItems = (one, other) => one.length === other.length && one.every((item, index) => item === other[index]);
+
+/**
+ * This device's writes that pass `matters` and that an answer from `asOf` cannot include. Saved data lacks only what is still queued.
+ * Other writes cause no render, which is what keeps a save from redrawing every screen behind the form.
+ */
+export function useChanges(matters, asOf = Infinity) {
   const { outbox } = useAccount().account;
-  const [sent, queued] = [useObservable(outbox.sent), useObservable(outbox.items)];
-  return useMemo(() => changesSince(asOf, sent, queued), [asOf, sent, queued]);
+  const last = useRef([]);
+  const subscribe = useCallback(
+    (listener) => {
+      const stops = [outbox.sent.subscribe(listener), outbox.items.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [outbox]
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const changes = changesSince(asOf, outbox.sent.get(), outbox.items.get()).filter(matters);
+    if (!sameItems(changes, last.current)) last.current = changes;
+    return last.current;
+  });
 }
 
 /** Whether a record exists only in the queue, so that the server cannot be asked about it. */

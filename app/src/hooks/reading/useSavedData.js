@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useOnline } from '../useOnline';
 import { useAccount, useObservable } from './useAccount';
 
@@ -11,7 +11,7 @@ export const TIME_SENSITIVE = { refetchInterval: MINUTE_MS };
 export function useNow() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS / 4);
+    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS / 2);
     return () => clearInterval(timer);
   }, []);
   return now;
@@ -27,10 +27,9 @@ export function useSavedData() {
 
 /** One saved file: undefined while the disk is read, null if there is none. */
 export function useSavedFile(id) {
-  const { caseload } = useAccount().account;
-  const { saved, kept } = useSavedData();
-  const wanted = kept && Boolean(id);
-  const file = wanted ? saved.files.get(id) : null;
+  const { caseload, keepsCaseload } = useAccount().account;
+  const { openFiles } = caseload;
+  const file = useSyncExternalStore(openFiles.subscribe, () => (id && keepsCaseload() ? openFiles.get().get(id) : null));
   useEffect(() => {
     if (file === undefined) caseload.openFile(id);
   }, [caseload, id, file]);

@@ -3,6 +3,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Heading, Inline, StatusChip, Subline } from '../../components';
+import { useFileAtHand } from '../../hooks/useLeadFile';
 import { useSession } from '../../hooks/useSession';
 import { wordFor } from '../../locales/words';
 import { PendingMark } from '../Unsent/PendingMark';
@@ -16,6 +17,7 @@ const TAGS = { marginTop: 2 };
 export function LeadRow({ lead, ...rest }) {
   const { t } = useTranslation('leads');
   const { user } = useSession();
+  useFileAtHand(lead.id);
   const plan = studyPlan(lead);
   return (
     <Card testID="lead-row" {...rest}>

@@ -3,7 +3,7 @@ import { createObservable } from '../observable';
 import { withFileChanges, withTaskChanges } from '../outbox/changes';
 
 /** `syncedAsOf` is when the last whole sync began. `tasksRevision` is undefined until her tasks have been fetched once. */
-const NOTHING_SAVED = { loaded: false, syncedAsOf: 0, tasksRevision: undefined, leads: new Map(), tasks: new Map(), files: new Map(), attention: [] };
+const NOTHING_SAVED = { loaded: false, syncedAsOf: 0, tasksRevision: undefined, leads: new Map(), tasks: new Map(), attention: [] };
 const VOID_REVISION = 'void';
 
 /** What lists and search need of a file, so that they never have to open one. */
@@ -25,6 +25,8 @@ const under = (prefix, changes) => changes.map(([id, value]) => [prefix + id, va
  */
 export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) {
   const state = createObservable(NOTHING_SAVED);
+  // Apart from `state`, so that opening a file redraws no list.
+  const openFiles = createObservable(new Map());
   const update = (changes) => state.set({ ...state.get(), ...changes });
 
   async function load() {
@@ -60,14 +62,9 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
     if (!files.length) return;
     const rows = files.map(([id, file]) => [id, file && rowOf(file)]);
     await vault.write([...under('file:', files), ...under('lead:', rows)]);
-    const { leads, files: opened } = state.get();
-    update({
-      leads: changed(leads, rows),
-      files: changed(
-        opened,
-        files.filter(([id]) => opened.has(id))
-      ),
-    });
+    const open = files.filter(([id]) => openFiles.get().has(id));
+    openFiles.set(changed(openFiles.get(), open));
+    update({ leads: changed(state.get().leads, rows) });
     const dropped = files.filter(([, file]) => !file).map(([id]) => id);
     if (dropped.length) await onDropped(dropped);
   }
@@ -90,12 +87,13 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
 
   return {
     state,
+    openFiles,
     settled: () => turn,
-    /** Brings a file into `state.files`, as null if none is saved. */
+    /** Brings a file into `openFiles`, as null if none is saved. */
     openFile: inTurn(async (id) => {
-      if (state.get().files.has(id)) return;
+      if (openFiles.get().has(id)) return;
       const file = await vault.get(`file:${id}`).catch(() => null);
-      update({ files: changed(state.get().files, [[id, file ?? null]]) });
+      openFiles.set(changed(openFiles.get(), [[id, file ?? null]]));
     }),
     saveFiles: whenKept(saveFiles),
     /** A screen's copy holds only the newest notes and entries. It never replaces a fuller one, and asks the next sync for one. */

@@ -1,5 +1,14 @@
 import { millis } from '@admissions/rules';
 
+const pendingChanges = new WeakMap();
+
+/** The same object for as long as the item is unchanged, so that screens can tell what is new. */
+function pendingChange(item) {
+  const { kind, before, record, refusal } = item;
+  if (!pendingChanges.has(item)) pendingChanges.set(item, { kind, before, record: { ...record, pending: true, refusal: refusal?.message ?? null } });
+  return pendingChanges.get(item);
+}
+
 /**
  * This device's writes that an answer cannot include yet: those sent after it was asked for (`asOf`), then those still queued.
  * A change is `{ kind, record }`; the record of a queued one is marked `pending`.
@@ -8,13 +17,12 @@ export function changesSince(asOf, sent, queued = []) {
   const missed = sent.filter(({ sentAt }) => sentAt > asOf);
   // An item stays queued a moment after it is sent, until the saved data has it.
   const arrived = new Set(missed.map(({ id }) => id));
-  const pending = queued
-    .filter(({ id, kind, refusal }) => !arrived.has(id) && !(kind === 'completion' && refusal))
-    .map(({ kind, before, record, refusal }) => ({ kind, before, record: { ...record, pending: true, refusal: refusal?.message ?? null } }));
+  const pending = queued.filter(({ id, kind, refusal }) => !arrived.has(id) && !(kind === 'completion' && refusal)).map(pendingChange);
   return [...missed, ...pending];
 }
 
 export const recordsOf = (kind, changes) => changes.filter((change) => change.kind === kind).map(({ record }) => record);
+export const isLeadChange = ({ kind }) => kind === 'lead';
 export const isTaskChange = ({ kind }) => kind === 'task' || kind === 'completion';
 
 /** One record for each id, the last given. */

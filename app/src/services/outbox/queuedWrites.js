@@ -21,7 +21,7 @@ export function queuedWrites({ outbox, caseload }, user) {
   }
 
   function findTask(id) {
-    const { tasks, files } = caseload.state.get();
+    const [{ tasks }, files] = [caseload.state.get(), caseload.openFiles.get()];
     const known = tasks.get(id) ?? among([...recordsOnScreens(), ...[...files.values()].flatMap((file) => file?.tasks)], id);
     return withTaskChanges(known ? [known] : [], changes(known ? Infinity : 0), (task) => task.id === id)[0];
   }
