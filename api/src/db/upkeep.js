@@ -19,5 +19,7 @@ export async function keepUpEmbedded() {
 
 /** Reaches what the counts miss, as a crash resets them, and freezes old rows before transaction ids wrap round. */
 export async function vacuumEmbedded() {
-  if (database.embedded) await rows(sql`vacuum (analyze)`);
+  if (!database.embedded) return;
+  const tables = await rows(sql`select oid::regclass::text as name from pg_class where relkind = 'r'`);
+  for (const { name } of tables) await rows(raw(`vacuum (analyze) ${name}`));
 }

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { clock } from '../clock.js';
 import { firstRow, sql } from '../db/query.js';
@@ -24,6 +25,7 @@ async function takeTurn(job) {
 /** Each job has its own loop, so a slow one delays no other. Resolves once those marked `beforeServing` have caught up. */
 export async function startJobs() {
   const stopping = new AbortController();
+  setMaxListeners(jobs.length, stopping.signal);
   const tick = (job) => pause(Math.max(TICK_MS, job.everySeconds * 100), true, { signal: stopping.signal }).catch(() => false);
   for (const job of jobs) if (job.beforeServing) await job.run();
   const loops = jobs.map(async (job) => {
