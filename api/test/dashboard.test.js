@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { LEAD_STATUSES, STAGES } from '#rules';
+import { inTransaction } from '../src/db/transaction.js';
+import { refreshLeads } from '../src/domain/leads/scoring.js';
 import { Application, ConversationEntry, Institution, Lead, Organisation, Task } from '../src/models/index.js';
-import { inDays } from './support/records.js';
+import { addTask, inDays } from './support/records.js';
 import { addAdmin, addStaff } from './support/staff.js';
 import { assertRefused, idsOf, sampleSuite } from './support/suite.js';
 
@@ -38,6 +40,7 @@ async function seededAgency() {
     if (task)
       await Task.create({ lead_id, assignee_id: by, title: 'Call', due_at: inDays(task === 'later' ? 1 : -1), done, done_at: done ? now : null });
   }
+  await inTransaction(async () => refreshLeads(idsOf(await Lead.findAll({ where: { org_id } }))));
   await Task.create({ assignee_id: owners[0].id, title: 'Private and overdue', due_at: inDays(-1) });
   return { org_id, owners, count: (isCounted) => students.filter((one) => !one.removed && isCounted(one)).length };
 }
@@ -99,6 +102,7 @@ test('every figure equals a count made here', async () => {
 
 test('every figure equals the list that it opens', async () => {
   const org_id = as.counsellor.user.org_id;
+  for (const admin of [as.admin, as.manager]) await addTask(admin, null, { due_at: inDays(-1) });
   for (const [admin, scope] of [
     [as.admin, {}],
     [as.admin, { org_id }],
@@ -129,8 +133,9 @@ test('an admin with only account permissions gets no names and no counts', async
 });
 
 test('without view_leads the figures are the same, and nobody is named', async () => {
-  const figures = await (await addAdmin(as, ['view_dashboard'])).must.get('/dashboard');
-  const { priority, counsellors, ...whole } = await as.manager.must.get('/dashboard');
+  const boardWith = async (...permissions) => (await addAdmin(as, permissions)).must.get('/dashboard');
+  const figures = await boardWith('view_dashboard');
+  const { priority, counsellors, ...whole } = await boardWith('view_dashboard', 'view_leads');
   const timeless = (board) => JSON.stringify(board, (key, value) => (key === 'created_since' ? undefined : value));
   assert.equal(timeless(figures), timeless(whole));
   for (const name of [priority[0].first_name, counsellors[0].full_name]) assert.ok(!JSON.stringify(figures).includes(name));

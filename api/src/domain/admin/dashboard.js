@@ -29,8 +29,13 @@ function figureFilters() {
     new_90_days: since(CONVERSION_DAYS),
     converted: { ...since(CONVERSION_DAYS), status: 'converted' },
     open: { open: true },
+    never_contacted: { never_contacted: true },
   };
 }
+
+/** The same reach, put so that the database can use its index of one organisation's live leads. */
+const narrowedTo = (counter, org_id) =>
+  org_id && holds(counter, 'all_orgs') ? { ...counter, org_id, permissions: counter.permissions.filter((held) => held !== 'all_orgs') } : counter;
 
 /** One pass over the leads, in groups small enough to add up here by owner or by region. */
 function countLeads(inScope, filters) {
@@ -38,14 +43,14 @@ function countLeads(inScope, filters) {
   return rows(sql`select l.owner_id, l.region, count(*)::integer as leads, ${join(counts)} from leads l where ${inScope} group by 1, 2`);
 }
 
-const countNeverContacted = (inScope) =>
-  rows(
-    sql`select l.owner_id, count(*)::integer as count from leads l where ${inScope} and ${filterConditions({ never_contacted: true })} group by 1`
-  );
-
+/** Within one organisation its leads' tasks and the admin's own are found apart, as each then has an index. */
 function countOverdueTasks(counter, org_id) {
-  const where = allOf(visibleTasks(counter), groupConditions('UTC').overdue, org_id && sql`l.org_id = ${org_id}`);
-  return rows(sql`select t.assignee_id, count(*)::integer as count ${TASKS_FROM} where ${where} group by 1`);
+  const overdue = (part) => {
+    const where = allOf(visibleTasks(counter), groupConditions('UTC').overdue, org_id && sql`l.org_id = ${org_id}`, part);
+    return sql`select t.assignee_id ${TASKS_FROM} where ${where}`;
+  };
+  const parts = holds(counter, 'all_orgs') ? [overdue()] : [overdue(visibleLeads(counter)), overdue(sql`t.lead_id is null`)];
+  return rows(sql`select assignee_id, count(*)::integer as count from (${join(parts, ' union all ')}) t group by 1`);
 }
 
 /** The largest regions, each under its commonest spelling, then the leads without one. */
@@ -62,9 +67,8 @@ function byRegion(groups, scope) {
   };
 }
 
-async function loadsOf(counsellors, { inScope, groups, overdue }) {
+function loadsOf(counsellors, groups, overdue) {
   const leadsOf = groupBy(groups, (group) => group.owner_id);
-  const neverContacted = new Map((await countNeverContacted(inScope)).map(({ owner_id, count }) => [owner_id, count]));
   const overdueOf = new Map(overdue.map(({ assignee_id, count }) => [assignee_id, count]));
   return counsellors
     .map(({ id, full_name, org_name }) => ({
@@ -73,7 +77,7 @@ async function loadsOf(counsellors, { inScope, groups, overdue }) {
       org_name,
       open_leads: sumOf(leadsOf.get(id) ?? [], 'open'),
       overdue_tasks: overdueOf.get(id) ?? 0,
-      never_contacted: neverContacted.get(id) ?? 0,
+      never_contacted: sumOf(leadsOf.get(id) ?? [], 'never_contacted'),
     }))
     .sort(largestFirst('open_leads'));
 }
@@ -89,7 +93,7 @@ function readSetup(admin) {
 
 /** Figures for anyone with the dashboard. The parts that name students or counsellors are there only with `view_leads`. */
 export async function readDashboard(admin, { org_id }) {
-  const counter = asCounter(admin);
+  const counter = narrowedTo(asCounter(admin), org_id);
   const scope = org_id ? { org_id } : {};
   const inScope = allOf(visibleLeads(counter), filterConditions(scope));
   const filters = figureFilters();
@@ -113,7 +117,7 @@ export async function readDashboard(admin, { org_id }) {
     setup: await readSetup(admin),
     ...(holds(admin, 'view_leads') && {
       priority: (await listLeads(admin, { ...scope, priority: true, limit: PRIORITY_LEADS })).data,
-      counsellors: await loadsOf(counsellors, { inScope, groups, overdue }),
+      counsellors: loadsOf(counsellors, groups, overdue),
     }),
   };
 }

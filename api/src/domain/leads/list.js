@@ -20,9 +20,6 @@ const ORDERS = {
 
 export const IS_OPEN = raw(`l.status not in (${CLOSED_STATUSES.map((status) => `'${status}'`).join(', ')})`);
 
-/** Still new, and nothing is in its conversation. */
-export const NEVER_CONTACTED = raw("l.status = 'new' and not exists (select from conversation_entries c where c.lead_id = l.id)");
-
 /** One condition for each term of a search, on SQL text that holds a lead's search text. */
 export const searchConditions = (q, text = 'l.search_text') => searchTerms(q).map((term) => sql`${raw(text)} like ${`%${term}%`}`);
 
@@ -36,7 +33,7 @@ export function filterConditions(filters) {
     (filters.priority || filters.open) && IS_OPEN,
     filters.priority && raw(`l.engagement_score >= ${PRIORITY_SCORE}`),
     filters.needs_owner && sql`l.owner_id = any(array(select id from users where status <> 'active' or role <> 'counsellor'))`,
-    filters.never_contacted && NEVER_CONTACTED,
+    filters.never_contacted && sql`l.status = 'new' and not l.has_conversation`,
     filters.no_region && sql`l.region_key is null`,
     ...KEYED_FILTERS.map((field) => filters[field] && sql`${raw(`l.${field}_key`)} = ${matchKey(filters[field])}`),
     ...searchConditions(filters.q)

@@ -45,7 +45,8 @@ export async function refreshLeads(ids) {
   });
   await rows(
     sql`update leads l set engagement_score = s.score, score_inputs = s.score_inputs, score_lapses_at = s.lapses_at,
-      last_activity_at = s.last_activity_at, revision = l.revision + 1
+      last_activity_at = s.last_activity_at, revision = l.revision + 1,
+      has_conversation = exists (select from conversation_entries where lead_id = l.id)
     from jsonb_to_recordset(${JSON.stringify(scored)})
       as s(id uuid, score integer, score_inputs jsonb, lapses_at timestamptz, last_activity_at timestamptz)
     where l.id = s.id and ${chosen}`,
