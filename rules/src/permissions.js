@@ -1,18 +1,18 @@
-/** Who may hold each permission, and the permission that an admin must hold with it. */
+/** Who may hold each permission, and the permission that an admin must hold with it. Screens list them in this order. */
 export const PERMISSIONS = {
   org_leads: { roles: ['counsellor'] },
-  import_leads: { roles: ['counsellor', 'admin'], needs: 'view_leads' },
-  export_leads: { roles: ['counsellor', 'admin'], needs: 'view_leads' },
   all_orgs: { roles: ['admin'], orgType: 'operator' },
   view_dashboard: { roles: ['admin'] },
   view_leads: { roles: ['admin'] },
   manage_leads: { roles: ['admin'], needs: 'view_leads' },
+  import_leads: { roles: ['counsellor', 'admin'], needs: 'view_leads' },
+  export_leads: { roles: ['counsellor', 'admin'], needs: 'view_leads' },
+  use_copilot: { roles: ['admin'], needs: 'view_leads' },
   view_tasks: { roles: ['admin'] },
   view_accounts: { roles: ['admin'] },
   manage_accounts: { roles: ['admin'] },
   manage_institutions: { roles: ['admin'], needs: 'all_orgs' },
   manage_orgs: { roles: ['admin'], needs: 'all_orgs' },
-  use_copilot: { roles: ['admin'], needs: 'view_leads' },
   view_audit: { roles: ['admin'] },
 };
 

@@ -50,8 +50,7 @@ export function CounsellorLoads({ counsellors }) {
 }
 
 const Cell = styled.View`
-  flex-grow: 1;
-  flex-shrink: 1;
+  flex: 1;
   min-height: ${({ theme }) => theme.target}px;
   padding-top: 4px;
 `;

@@ -6,9 +6,12 @@ import { i18n } from '../../locales/index';
 import { CounsellorField, useCounsellorChoices } from './CounsellorPicker';
 import { DecisionSheet } from './DecisionSheet';
 
-/** "12 leads and 3 open tasks" */
-export const caseloadWords = (leads, tasks) =>
-  i18n.t('handover:caseload', { leads: i18n.t('handover:leads', { count: leads }), tasks: i18n.t('handover:tasks', { count: tasks }) });
+/** "12 leads and 3 open tasks", or just the part that there is. */
+export function caseloadWords(leadCount, taskCount) {
+  const [leads, tasks] = [i18n.t('handover:leads', { count: leadCount }), i18n.t('handover:tasks', { count: taskCount })];
+  if (leadCount && taskCount) return i18n.t('handover:caseload', { leads, tasks });
+  return taskCount ? tasks : leads;
+}
 
 export const showMoved = ({ leads, tasks }) =>
   showToast(leads || tasks ? i18n.t('handover:moved', { what: caseloadWords(leads, tasks) }) : i18n.t('handover:nothingMoved'));
