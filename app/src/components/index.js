@@ -1,4 +1,4 @@
-export { AddDisc } from './AddDisc';
+export { AddDisc, DISC_CLEARANCE } from './AddDisc';
 export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
 export { Button, IconButton } from './Button';

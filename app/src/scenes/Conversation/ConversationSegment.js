@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { AddDisc, Button, Caption, Divider, Fill, Inline, PagedList } from '../../components';
+import styled, { useTheme } from 'styled-components/native';
+import { AddDisc, Button, Caption, DISC_CLEARANCE, Divider, Fill, Inline, PagedList } from '../../components';
 import { useConversation } from '../../hooks/useLeadFile';
+import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { formatDay } from '../../locales/dates';
 import { EntryBubble } from './EntryBubble';
 import { logRows } from './logRows';
 
 const STAY_AT_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1, animateAutoScrollToBottom: false };
+const NEAR_START = 100;
 
 const rowType = (row) => (row.day ? 'day' : 'entry');
 
@@ -31,13 +33,14 @@ function DayDivider({ day }) {
   );
 }
 
-/** Keeps one height whatever it says, so that the entries under it stay still. */
-function LogStart({ log: { hasMore, loadingMore, loadMore } }) {
+/** Floats over the log. In the list it would leave room that an unmeasured older row fills, and the entries below would shift. */
+function EarlierButton({ busy, onPress }) {
   const { t } = useTranslation('conversation');
+  const online = useOnline();
   return (
-    <Start>
-      {hasMore ? <Button compact variant="text" label={t('older')} busy={loadingMore} onPress={loadMore} /> : <Caption centred>{t('start')}</Caption>}
-    </Start>
+    <Floating>
+      <Button compact label={t('older')} busy={busy} disabledReason={!online && t('common:needsConnection')} onPress={onPress} />
+    </Floating>
   );
 }
 
@@ -49,6 +52,8 @@ export function ConversationSegment({ file, canEdit }) {
   const { items, hasMore, loadingMore, loadMore } = log;
   const rows = useMemo(() => logRows(items, hasMore), [items, hasMore]);
   const list = useRef(null);
+  const [isAtStart, setAtStart] = useState(false);
+  const { gutter } = useTheme();
 
   // Her own new entry is brought into view. A colleague's does not pull her away from what she is reading.
   const ownNewestId = items[0]?.author_id === user.id && items[0].id;
@@ -66,23 +71,27 @@ export function ConversationSegment({ file, canEdit }) {
         query={{ error: log.error, loading: log.loading }}
         renderItem={(row) => (row.day ? <DayDivider day={row.day} /> : <EntryBubble entry={row} />)}
         getItemType={rowType}
-        header={Boolean(file.next_cursors.conversation) && <LogStart log={log} />}
+        onScroll={({ nativeEvent }) => setAtStart(nativeEvent.contentOffset.y < NEAR_START)}
         empty={{ icon: MessagesSquare, title: t('empty.title'), message: canEdit && t('empty.message') }}
         maintainVisibleContentPosition={STAY_AT_END}
         onStartReached={() => hasMore && !loadingMore && loadMore()}
         onStartReachedThreshold={1}
-        clearDisc={canEdit}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: canEdit ? DISC_CLEARANCE : gutter }}
       />
+      {hasMore && isAtStart && <EarlierButton busy={loadingMore} onPress={loadMore} />}
       {canEdit && <AddDisc label={t('add')} onPress={() => navigation.navigate('EntryForm', { lead_id: file.id })} />}
     </>
   );
 }
 
 const Day = styled(Inline)`
-  padding: 4px 0px;
+  padding: 12px 0px 0px;
 `;
 
-const Start = styled.View`
-  justify-content: center;
-  min-height: ${({ theme }) => theme.target}px;
+const Floating = styled.View`
+  position: absolute;
+  top: 8px;
+  align-self: center;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  background-color: ${({ theme }) => theme.colors.sheet};
 `;
