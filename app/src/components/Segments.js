@@ -58,7 +58,7 @@ export function Segments({ options, value, onChange, label, stacked }) {
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
                 onLayout={(event) => measure(option.value, event)}>
-                <Face $filled={selected && !width}>
+                <Face $filled={selected && !width} $stacked={stacked}>
                   <Label tone={tone}>{option.count && !stacked ? `${option.label} ${option.count}` : option.label}</Label>
                   {stacked && <Caption tone={tone}>{option.count ?? ' '}</Caption>}
                 </Face>
@@ -102,7 +102,7 @@ const Face = styled.View`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
-  padding: 0px 12px;
+  padding: ${({ $stacked }) => ($stacked ? '4px 6px' : '0px 12px')};
   border-radius: 19px;
   background-color: ${({ theme, $filled }) => ($filled ? theme.colors.thumb : 'transparent')};
 `;

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
@@ -11,12 +11,26 @@ import { Touchable } from './Touchable';
 /** Navigation fills this from the data hooks: {offline, waiting, refused, onOpenUnsent}. */
 export const SyncStatusContext = createContext({});
 
+const USUAL_SEND_MS = 2000;
+
+/** Whether `isSending` has lasted longer than usual. A bar for every send would shift the list under the thumb. */
+function useIsSlow(isSending) {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!isSending) return setSlow(false);
+    const timer = setTimeout(() => setSlow(true), USUAL_SEND_MS);
+    return () => clearTimeout(timer);
+  }, [isSending]);
+  return isSending && isSlow;
+}
+
 /** Says that the data is saved rather than live, and leads to the work that is not sent yet. */
 export function SyncBar({ hideUnsent }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { offline, waiting, refused, onOpenUnsent } = useContext(SyncStatusContext);
-  const unsent = refused ? t('unsent.refused', { count: refused }) : waiting > 0 && t('unsent.waiting', { count: waiting });
+  const isHeldUp = useIsSlow(waiting > 0) || (offline && waiting > 0);
+  const unsent = refused ? t('unsent.refused', { count: refused }) : isHeldUp && t('unsent.waiting', { count: waiting });
   const unsentTone = refused ? tones.danger : tones.warning;
   return (
     <>
