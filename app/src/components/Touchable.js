@@ -1,19 +1,14 @@
 import { Pressable } from 'react-native';
-import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import { showToast } from './toast';
 
 const PRESSED = { opacity: 0.6 };
 const DIMMED = { opacity: 0.45 };
 
-/**
- * The base of every control: a role, a pressed state, and a `disabledReason` that a tap tells instead of acting.
- * `inSwipeRow` keeps the end of a swipe from counting as a tap.
- */
-export function Touchable({ role = 'button', label, disabled, disabledReason, inSwipeRow, onPress, style, ...rest }) {
+/** The base of every control: a role, a pressed state, and a `disabledReason` that a tap tells instead of acting. */
+export function Touchable({ role = 'button', label, disabled, disabledReason, onPress, style, ...rest }) {
   const isOff = Boolean(disabled || disabledReason);
-  const Base = inSwipeRow ? GesturePressable : Pressable;
   return (
-    <Base
+    <Pressable
       role={role}
       aria-label={label}
       aria-disabled={isOff}

@@ -47,6 +47,19 @@ test('a screen says when it is offline, and leads to refused work before waiting
   expect(onOpenUnsent).toHaveBeenCalled();
 });
 
+test('online, waiting work is mentioned only once it is held up', async () => {
+  jest.useFakeTimers();
+  await renderScreen(() => (
+    <SyncStatusContext value={{ offline: false, waiting: 1, refused: 0 }}>
+      <Screen title="Tasks" />
+    </SyncStatusContext>
+  ));
+  expect(screen.queryByText('1 change waiting to be sent')).toBeNull();
+  await act(async () => jest.advanceTimersByTime(2000));
+  expect(button('1 change waiting to be sent')).toBeOnTheScreen();
+  jest.useRealTimers();
+});
+
 test('a long select is searched whatever the case, accents and word order', async () => {
   const options = [...'ABCDEFGHIJ'].map((letter) => ({ value: letter, label: `College ${letter}` }));
   const montreal = { value: 'udem', label: 'Université de Montréal' };

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import styled from 'styled-components/native';
@@ -26,9 +27,16 @@ function Reveal({ pull, side }) {
 const revealLeft = (_progress, pull) => <Reveal pull={pull} side={1} />;
 const revealRight = (_progress, pull) => <Reveal pull={pull} side={-1} />;
 
-/** Either direction completes, so that either thumb can. */
+/**
+ * Either direction completes, so that either thumb can.
+ * A browser ends a drag with a click, so `children` gets `onTap(handler)`, which makes a press handler that ignores it.
+ */
 export function SwipeToComplete({ onComplete, children }) {
   const row = useRef(null);
+  const isDragged = useRef(false);
+  const onTap = (handler) => () => isDragged.current || handler();
+  const forgetDrag = () => (isDragged.current = false);
+
   async function complete() {
     await onComplete();
     // The row is still here if the completion could not be stored.
@@ -41,8 +49,10 @@ export function SwipeToComplete({ onComplete, children }) {
       renderRightActions={revealRight}
       leftThreshold={THRESHOLD}
       rightThreshold={THRESHOLD}
+      onSwipeableOpenStartDrag={() => (isDragged.current = true)}
+      onSwipeableClose={forgetDrag}
       onSwipeableWillOpen={complete}>
-      {children}
+      <View onStartShouldSetResponderCapture={forgetDrag}>{children(onTap)}</View>
     </Swipeable>
   );
 }

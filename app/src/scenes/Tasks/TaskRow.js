@@ -16,18 +16,16 @@ function OneTask({ task, hideStudent }) {
   const navigation = useNavigation();
   const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
   const group = taskGroup(task, new Date());
-  const inSwipeRow = mayChange && !task.done;
   const { title } = task;
+  const isDue = group === 'today' || group === 'overdue';
+  const open = () => navigation.navigate('Task', { id: task.id });
+  const postpone = () => moveTo(dueChoices(new Date(), task.due_at).tomorrow);
 
-  const controls = mayChange && (
+  const controls = (onTap) => (
     <Controls>
-      <Checkbox hideLabel inSwipeRow={inSwipeRow} label={t('doneBox', { title })} value={task.done} onChange={toggleDone} />
-      {(group === 'today' || group === 'overdue') && (
-        <Postpone
-          inSwipeRow
-          label={t('toTomorrow', { title })}
-          disabledReason={blocker}
-          onPress={() => moveTo(dueChoices(new Date(), task.due_at).tomorrow)}>
+      <Checkbox hideLabel label={t('doneBox', { title })} value={task.done} onChange={onTap(toggleDone)} />
+      {isDue && (
+        <Postpone label={t('toTomorrow', { title })} disabledReason={blocker} onPress={onTap(postpone)}>
           <Icon icon={Redo} tone="quiet" size={16} />
           <PostponeText maxFontSizeMultiplier={1.2}>{t('due.tomorrow')}</PostponeText>
         </Postpone>
@@ -35,8 +33,8 @@ function OneTask({ task, hideStudent }) {
     </Controls>
   );
 
-  const card = (
-    <Card testID="task-row" inSwipeRow={inSwipeRow} trailing={controls} onPress={() => navigation.navigate('Task', { id: task.id })}>
+  const card = (onTap = (handler) => handler) => (
+    <Card testID="task-row" trailing={mayChange && controls(onTap)} onPress={onTap(open)}>
       <Inline gap={14}>
         <DateColumn at={task.due_at} tone={DATE_TONES[group]} />
         <Fill gap={4}>
@@ -50,7 +48,7 @@ function OneTask({ task, hideStudent }) {
     </Card>
   );
 
-  return inSwipeRow ? <SwipeToComplete onComplete={toggleDone}>{card}</SwipeToComplete> : card;
+  return mayChange && !task.done ? <SwipeToComplete onComplete={toggleDone}>{card}</SwipeToComplete> : card();
 }
 
 /** Keyed, because a list that recycled the row would hand one task's swipe to another. */
