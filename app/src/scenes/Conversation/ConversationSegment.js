@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { AddDisc, Button, Caption, DISC_CLEARANCE, Divider, Fill, Inline, PagedList } from '../../components';
 import { useConversation } from '../../hooks/useLeadFile';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
 import { formatDay } from '../../locales/dates';
 import { EntryBubble } from './EntryBubble';
@@ -36,10 +36,9 @@ function DayDivider({ day }) {
 /** Floats over the log. In the list it would leave room that an unmeasured older row fills, and the entries below would shift. */
 function EarlierButton({ busy, onPress }) {
   const { t } = useTranslation('conversation');
-  const online = useOnline();
   return (
     <Floating>
-      <Button compact label={t('older')} busy={busy} disabledReason={!online && t('common:needsConnection')} onPress={onPress} />
+      <Button compact label={t('older')} busy={busy} disabledReason={useOfflineReason()} onPress={onPress} />
     </Floating>
   );
 }

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateTimeField, FormScreen, MultilineField, showToast } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useQueuedWrites } from '../../hooks/useQueuedWrites';
 import { formatDateTime } from '../../locales/dates';
 import { optionsFor, wordFor } from '../../locales/words';
 import { EditFrame } from '../Editing/EditFrame';
 import { useEdit } from '../Editing/useEdit';
-import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 
 function EntryForm({ entry: { channel, direction, body, at }, ...form }) {
   const { t } = useTranslation('conversation');
@@ -71,7 +71,7 @@ function EditEntry({ entry, onSaved }) {
       at: { label: t('at'), format: formatDateTime },
     },
   });
-  return <EntryForm title={t('edit')} entry={entry} disabledReason={useChangeBlocker()} onSubmit={saveEdit} onSaved={onSaved} />;
+  return <EntryForm title={t('edit')} entry={entry} disabledReason={useOfflineReason()} onSubmit={saveEdit} onSaved={onSaved} />;
 }
 
 export function EntryFormScreen({ navigation, route: { params = {} } }) {

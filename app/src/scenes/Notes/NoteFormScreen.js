@@ -4,12 +4,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormScreen, MultilineField } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useQueuedWrites } from '../../hooks/useQueuedWrites';
 import { useSession } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
 import { EditFrame } from '../Editing/EditFrame';
 import { useEdit } from '../Editing/useEdit';
-import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 
 function NoteForm({ isShared, body = '', ...form }) {
   const { t } = useTranslation('notes');
@@ -31,7 +31,7 @@ function NewNote({ place, onSaved }) {
   const { user } = useSession();
   const { createNote } = useQueuedWrites();
   const { create } = useWrite();
-  const offlineReason = useChangeBlocker();
+  const offlineReason = useOfflineReason();
   const isInstitution = user.role === 'institution';
   const { data: lead } = useLeadFile(isInstitution ? null : place.lead_id);
   const save = isInstitution ? (note) => create('/notes', note) : createNote;
@@ -55,7 +55,7 @@ function EditNote({ note, onSaved }) {
       title={t('edit')}
       body={note.body}
       isShared={Boolean(note.application_id)}
-      disabledReason={useChangeBlocker()}
+      disabledReason={useOfflineReason()}
       onSubmit={saveEdit}
       onSaved={onSaved}
     />

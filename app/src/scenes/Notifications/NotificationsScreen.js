@@ -4,6 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { Button, Inline, Label, PagedList, Screen, showError } from '../../components';
 import { useInbox } from '../../hooks/useInbox';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useOnline } from '../../hooks/useOnline';
 import { useWrite } from '../../hooks/useWrite';
 import { NotificationRow } from './NotificationRow';
@@ -11,7 +12,6 @@ import { recordPath } from './recordPath';
 
 function UnreadLine({ unread }) {
   const { t } = useTranslation('notifications');
-  const online = useOnline();
   const { write, busy } = useWrite();
   return (
     <Inline spread wrap>
@@ -22,7 +22,7 @@ function UnreadLine({ unread }) {
         icon={CheckCheck}
         label={t('markAllRead')}
         busy={busy}
-        disabledReason={!online && t('common:needsConnection')}
+        disabledReason={useOfflineReason()}
         onPress={() => write('POST', '/notifications/read-all').catch(showError)}
       />
     </Inline>
