@@ -82,3 +82,16 @@ test('the status moves forward, converting needs an application, and the history
   await expect(shown(page, 'No leads yet. Add your first enquiry.')).toBeVisible();
   await expect(leadRows(page)).toHaveCount(0);
 });
+
+test('an admin who may only read leads gets no control that writes', async ({ page, signIn, apiAs }) => {
+  const [admin, manager, counsellor] = [await apiAs('admin'), await apiAs('manager'), await apiAs('counsellor')];
+  await admin.must.patch(`/accounts/${manager.id}`, { permissions: ['view_leads'] });
+  await addLead(counsellor, { first_name: 'Asha' });
+  const writing = page.getByRole('button', { name: /Add a lead|Quick add|More actions|Edit profile|Status:/ });
+  await signIn('manager', 'leads');
+  await expect(leadRows(page).filter({ hasText: 'Asha' })).toContainText(counsellor.user.full_name);
+  await expect(writing).toHaveCount(0);
+  await openLeadRow(page, 'Asha');
+  await expect(button(page, 'Score 10')).toBeVisible();
+  await expect(writing).toHaveCount(0);
+});

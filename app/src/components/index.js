@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { Chip, ChoiceChip, StageChip, StatusChip } from './Chip';
 export { ask, confirm } from './dialogs';
 export { BarChart, ProgressBar, StatCard } from './Figures';
+export { FilterFooter } from './FilterFooter';
 export { ChoiceChips, ChoiceField, Select, SelectField, SwitchField } from './form/ChoiceFields';
 export { DateField, DateTimeField } from './form/DateFields';
 export { Field, useFormField } from './form/Field';

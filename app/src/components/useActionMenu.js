@@ -1,6 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
@@ -9,7 +10,8 @@ export function useActionMenu() {
   const { t } = useTranslation();
   const { showActionSheetWithOptions } = useActionSheet();
   const theme = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - top - 32;
 
   return useCallback(
     ({ title, actions }) => {
@@ -32,6 +34,7 @@ export function useActionMenu() {
             backgroundColor: colors.sheet,
             borderTopLeftRadius: radius.card,
             borderTopRightRadius: radius.card,
+            maxHeight,
             paddingBottom: bottom + 8,
           },
           textStyle: { fontFamily: fonts.regular, color: colors.text },
@@ -42,6 +45,6 @@ export function useActionMenu() {
         (index) => shown[index]?.onPress()
       );
     },
-    [showActionSheetWithOptions, t, theme, bottom]
+    [showActionSheetWithOptions, t, theme, bottom, maxHeight]
   );
 }

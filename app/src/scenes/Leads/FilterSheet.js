@@ -1,6 +1,6 @@
 import { KEYED_FILTERS, LEAD_SORTS, LEAD_STATUSES, leadSort } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, ChoiceChips, Fill, Inline, Label, Select, Stack, SwitchRow } from '../../components';
+import { BottomSheet, ChoiceChips, FilterFooter, Label, Select, Stack, SwitchRow } from '../../components';
 import { useLeadFilters } from '../../hooks/useLeadFilters';
 import { useLeadSuggestions } from '../../hooks/useLeadList';
 import { useSession } from '../../hooks/useSession';
@@ -24,16 +24,7 @@ export function FilterSheet({ onClose }) {
   const inUse = useLeadSuggestions();
   const bound = (key) => ({ value: filters[key], onChange: (value) => changeFilters({ [key]: value || null }) });
 
-  const footer = (
-    <Inline>
-      <Fill>
-        <Button label={t('filters.reset')} onPress={() => setFilters({ q: filters.q })} />
-      </Fill>
-      <Fill>
-        <Button variant="filled" label={t('filters.show')} onPress={onClose} />
-      </Fill>
-    </Inline>
-  );
+  const footer = <FilterFooter showLabel={t('filters.show')} onReset={() => setFilters({ q: filters.q })} onShow={onClose} />;
 
   return (
     <BottomSheet title={t('filters.title')} onClose={onClose} gap={16} footer={footer}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
 
 /**
@@ -12,7 +12,7 @@ export function useMenuEntries(entries, props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
-  const online = useOnline();
+  const disabledReason = useOfflineReason();
   const [opened, setOpened] = useState(null);
 
   const actions = entries
@@ -20,7 +20,7 @@ export function useMenuEntries(entries, props) {
     .map((entry) => ({
       label: t(entry.label),
       danger: entry.danger,
-      disabledReason: !online && t('needsConnection'),
+      disabledReason,
       onPress: () => (entry.screen ? navigation.navigate(entry.screen, entry.params?.(props)) : setOpened(entry)),
     }));
 
