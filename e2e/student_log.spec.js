@@ -2,6 +2,7 @@ import { rows, sql } from '../api/src/db/query.js';
 import { addDocument } from '../api/test/support/documents.js';
 import { addEntry, addLead, addNote } from '../api/test/support/records.js';
 import { JUST_PAST_MIDNIGHT, openSegment, startClocksAt } from './support/casework.js';
+import { wholeCaseloadSaved } from './support/connection.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, shown } from './support/screens.js';
 
@@ -90,7 +91,7 @@ test('a file with 2,000 entries, 200 notes and 50 documents opens with one reque
   await rows(sql`insert into notes (id, lead_id, author_id, body, created_at)
     select gen_random_uuid(), ${lead.id}, ${api.id}, 'Note ' || age || '.', ${hoursAgo} from generate_series(1, 200) age`);
   for (let count = 0; count < 50; count += 1) await addDocument(api, lead);
-  await signIn('newcomer', 'leads');
+  await wholeCaseloadSaved(page, await signIn('newcomer', 'leads'));
   const entries = page.getByTestId('entry');
   const entry = (age) => entries.filter({ hasText: `Entry ${age}.` });
 

@@ -8,7 +8,7 @@ export function DateColumn({ at, tone }) {
   const day = dayjs(at);
   return (
     <Leaf>
-      <Month tone={tone}>{day.format(day.isSame(dayjs(), 'year') ? 'MMM' : 'MMM YY')}</Month>
+      <Month tone={tone}>{day.format(day.isSame(dayjs(), 'year') ? 'MMM' : 'MMM YYYY')}</Month>
       <Heading tone={tone}>{day.date()}</Heading>
       <Caption>{formatTime(at)}</Caption>
     </Leaf>
