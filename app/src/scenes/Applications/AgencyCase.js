@@ -53,10 +53,17 @@ export function AgencyCase({ application, user, onRefresh }) {
       {...{ application, user, onRefresh }}
       reader={institution_name}
       title={institution_name}
-      subtitle={courseOf(application)}
+      subtitle={student_name}
+      course={courseOf(application)}
       actions={[can(user, 'work_leads') && { label: t('common:moreActions'), icon: EllipsisVertical, onPress: () => openMenu({ actions }) }]}>
-      {reasons.length > 0 && <Banner tone="warning" title={t('attention.title')} message={reasons.map(attentionWords).join('\n')} />}
-      <MenuRow icon={UserRound} label={student_name} description={t('openFile')} onPress={() => navigation.navigate('Student', { id: lead_id })} />
+      {reasons.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('attention.title')}
+          message={reasons.map((reason) => `${reasons.length > 1 ? '• ' : ''}${attentionWords(reason)}`).join('\n')}
+        />
+      )}
+      <MenuRow icon={UserRound} label={t('openFile')} onPress={() => navigation.navigate('Student', { id: lead_id })} />
     </CaseBody>
   );
 }

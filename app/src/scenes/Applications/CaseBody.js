@@ -2,7 +2,7 @@ import { can, isEndedStage } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, PagedList, Screen, SectionHeading, Subline } from '../../components';
+import { Banner, Button, Card, PagedList, Screen, SectionHeading, Strong, Subline } from '../../components';
 import { useApplicationNotes } from '../../hooks/useApplication';
 import { NoteCard } from '../Notes/NoteCard';
 import { useChangeBlocker } from '../Unsent/useChangeBlocker';
@@ -12,8 +12,8 @@ import { StageProgress } from './StageProgress';
 import { Timeline } from './Timeline';
 import { useStageChange } from './useStageChange';
 
-/** What the agency and the institution both see of a case. `children` go under its stage, and other props to the Screen. */
-export function CaseBody({ application, user, reader, onRefresh, children, ...frame }) {
+/** What the agency and the institution both see of a case. `course` goes over its stage, `children` under it, and other props to the Screen. */
+export function CaseBody({ application, user, reader, course, onRefresh, children, ...frame }) {
   const { t } = useTranslation('applications');
   const navigation = useNavigation();
   const notes = useApplicationNotes(application.id);
@@ -26,6 +26,7 @@ export function CaseBody({ application, user, reader, onRefresh, children, ...fr
   const header = (
     <>
       <Card>
+        {Boolean(course) && <Strong>{course}</Strong>}
         <StageProgress application={application} />
       </Card>
       {isEndedStage(application.stage) && !stageButton && <Banner tone="neutral" message={t('stage.ended')} />}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Caption, Fill, Inline, RecordFrame, Screen } from '../../components';
 import { useAccount } from '../../hooks/reading/useAccount';
 import { useResource } from '../../hooks/useResource';
-import { kindAndSize } from './DocumentRow';
+import { wordFor } from '../../locales/words';
 import { DocumentTags } from './DocumentTags';
 import { useDocumentActions } from './useDocumentActions';
 import { DocumentViewer } from './viewer/DocumentViewer';
@@ -40,8 +40,8 @@ export function DocumentScreen({ navigation, route: { params } }) {
     <RecordFrame query={query} title={t('one')}>
       {(document) => (
         <Screen
-          title={document.name}
-          subtitle={kindAndSize(document.kind, document.size_bytes)}
+          title={wordFor('documentKind', document.kind)}
+          subtitle={document.name}
           actions={[canEdit && { label: t('common:moreActions'), icon: EllipsisVertical, onPress: () => actions.openMenu(document) }]}
           footer={footerOf(document)}>
           <DocumentViewer key={document.id} document={document} />
