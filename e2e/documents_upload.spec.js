@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { addDocument, PDF, pdfOfSize, PNG } from '../api/test/support/documents.js';
 import { addLead } from '../api/test/support/records.js';
 import { expect, test as base } from './support/fixtures.js';
@@ -18,10 +19,12 @@ const test = base.extend({
 
 const missing = (page, kind) => page.getByTestId('checklist').getByRole('button', { name: kind });
 
-async function pick(page, source, name, buffer) {
+async function pick(page, source, name, bytes) {
+  const file = test.info().outputPath(name);
+  await writeFile(file, bytes);
   const chooser = page.waitForEvent('filechooser');
   await button(page, source).click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
+  await (await chooser).setFiles(file);
 }
 
 async function act(page, name, action) {
