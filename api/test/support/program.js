@@ -44,7 +44,7 @@ export function launch(args, env, nodeOptions = []) {
   for (const stream of Object.keys(printed)) child[stream].setEncoding('utf8').on('data', (text) => (printed[stream] += text));
   running.add(child);
   const ended = once(child, 'close').then(([code]) => running.delete(child) && { code, ...printed });
-  return { printed, ended, isRunning: () => running.has(child), stop: (signal = 'SIGTERM') => (child.kill(signal), ended) };
+  return { pid: child.pid, printed, ended, isRunning: () => running.has(child), stop: (signal = 'SIGTERM') => (child.kill(signal), ended) };
 }
 
 /** Runs a command that must succeed, and gives what it printed. */
