@@ -11,6 +11,7 @@ export * from './schemas/casework.js';
 export * from './schemas/documents.js';
 export * from './schemas/fields.js';
 export * from './schemas/leads.js';
+export * from './schemas/sheets.js';
 export * from './schemas/profile.js';
 export * from './score.js';
 export * from './search.js';

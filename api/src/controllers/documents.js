@@ -11,7 +11,7 @@ import { createFields, editFields, unchangeable } from '../middleware/input.js';
 import { requireSession } from '../middleware/session.js';
 import { receiveUpload } from '../middleware/upload.js';
 import { parseOrRefuse, Refusal } from '../refusal.js';
-import { DONE } from './mount.js';
+import { DONE, streamToClient } from './mount.js';
 
 const uploadFields = documentSchema.extend({ ...createFields, lead_id: recordId('Name the student, in a field before the file.') });
 
@@ -52,9 +52,7 @@ async function sendDocument({ user, id, response }) {
   // Whatever the file holds, a browser saves it and runs none of it.
   response.attachment(documentFileName(document));
   response.set({ 'Content-Type': document.mime, 'Content-Length': document.size_bytes, 'Content-Security-Policy': "default-src 'none'; sandbox" });
-  await pipeline(bytes.createReadStream(), response).catch((error) => {
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  });
+  await streamToClient(pipeline(bytes.createReadStream(), response));
 }
 
 export const documentRoutes = [

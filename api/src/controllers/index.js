@@ -16,6 +16,7 @@ import { organisationRoutes } from './organisations.js';
 import { oversightRoutes } from './oversight.js';
 import { requirementRoutes } from './requirements.js';
 import { supportRoutes } from './support.js';
+import { sheetRoutes } from './sheets.js';
 import { syncRoutes } from './sync.js';
 import { taskRoutes } from './tasks.js';
 
@@ -40,5 +41,6 @@ export const routes = [
   ...organisationRoutes,
   ...accountRoutes,
   ...oversightRoutes,
+  ...sheetRoutes,
   ...syncRoutes,
 ];

@@ -24,3 +24,9 @@ export function mountRoute(app, route) {
 
 /** The answer of a route that has nothing to send back. */
 export const DONE = { data: null };
+
+/** Waits for a file to be sent. A client that leaves midway is no failure. */
+export const streamToClient = (sending) =>
+  sending.catch((error) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });

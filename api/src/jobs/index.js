@@ -8,6 +8,7 @@ import { dropIdleSessions } from '../domain/access/sessions.js';
 import { eraseLapsedLeads } from '../domain/admin/erasure.js';
 import { raiseDueReminders } from '../domain/casework/reminders.js';
 import { rescoreLapsedLeads } from '../domain/leads/scoring.js';
+import { dropOldSpreadsheets } from '../domain/sheets/imports.js';
 
 const HOUR = 3600;
 
@@ -21,6 +22,7 @@ export const jobs = [
   { name: 'embedded-vacuum', everySeconds: 24 * HOUR, run: vacuumEmbedded },
   { name: 'abandoned-staging', everySeconds: HOUR, run: dropAbandonedStaging },
   { name: 'deleted-accounts', everySeconds: HOUR, run: eraseDeletedAccounts },
+  { name: 'old-spreadsheets', everySeconds: HOUR, run: dropOldSpreadsheets },
   { name: 'idle-sessions', everySeconds: HOUR, run: dropIdleSessions },
   { name: 'expired-links', everySeconds: HOUR, run: dropExpiredLinks },
   { name: 'spent-attempts', everySeconds: HOUR, run: dropSpentAttempts },

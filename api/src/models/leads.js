@@ -1,7 +1,7 @@
 import { LEAD_FIELDS, leadKeys } from '#rules';
 import { BOOLEAN, DATEONLY, defineModel, ID, JSONB, NOW, TEXT, TIME, UUID, withDefault } from './define.js';
 
-const KEYS = ['search_text', 'name_key', 'source_key', 'city_key', 'state_key', 'region_key'];
+export const LEAD_KEY_COLUMNS = ['search_text', 'name_key', 'source_key', 'city_key', 'state_key', 'region_key'];
 
 const setKeys = (lead) => lead.set(leadKeys(lead));
 
@@ -12,7 +12,7 @@ export const Lead = defineModel(
     id: ID,
     org_id: UUID,
     owner_id: UUID,
-    ...Object.fromEntries([...LEAD_FIELDS, ...KEYS].map((column) => [column, TEXT])),
+    ...Object.fromEntries([...LEAD_FIELDS, ...LEAD_KEY_COLUMNS].map((column) => [column, TEXT])),
     date_of_birth: DATEONLY,
     consent: withDefault(BOOLEAN, false),
     consent_on: DATEONLY,

@@ -2,6 +2,7 @@ import { adminAccess } from './admin.js';
 import { assistantAccess } from './assistant.js';
 import { coreAccess } from './core.js';
 import { settingsAccess } from './settings.js';
+import { sheetAccess } from './sheets.js';
 import { syncAccess } from './sync.js';
 import { documentAccess } from './documents.js';
 import { insightAccess } from './insights.js';
@@ -15,6 +16,7 @@ export const ACCESS_TABLE = {
   ...coreAccess,
   ...settingsAccess,
   ...assistantAccess,
+  ...sheetAccess,
   ...syncAccess,
   ...adminAccess,
   ...documentAccess,

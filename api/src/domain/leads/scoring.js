@@ -18,7 +18,7 @@ const SIGNALS = raw(`select l.id, l.org_id, l.owner_id, l.status,
   greatest(
     (select max(at) from lead_events where lead_id = l.id and kind in ('created', 'status')),
     (select max(at) from conversation_entries where lead_id = l.id),
-    (select max(created_at) from notes where lead_id = l.id),
+    (select max(created_at) from notes where lead_id = l.id and not imported),
     (select max(created_at) from documents where lead_id = l.id),
     (select max(done_at) from tasks where lead_id = l.id),
     (select max(stage_changed_at) from applications where lead_id = l.id)

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { PHONE_COUNTRIES } from '../phone.js';
+import { LIMITS } from '../vocabulary.js';
+import { choice, flag, optional, recordId, shortText } from './fields.js';
+import { LEAD_FIELDS } from './leads.js';
+
+/** What a spreadsheet's column can hold. `created_at` is the date of the enquiry. */
+export const IMPORT_FIELDS = ['full_name', ...LEAD_FIELDS, 'created_at'];
+export const DATE_ORDERS = ['day_first', 'month_first'];
+export const EXPORT_FORMATS = ['csv', 'xlsx'];
+export const MOST_IMPORT_COLUMNS = 200;
+export const IMPORT_TOO_LARGE = `This file is larger than ${LIMITS.importBytes / 1024 / 1024} MB. Split it into smaller files.`;
+
+const byColumn = (entry) => z.array(entry.nullable(), 'Send one entry for each column.').max(MOST_IMPORT_COLUMNS).optional();
+const BAD_COUNTRY = 'Name a country by its two letters, like IN.';
+
+/** What a person may decide about an import. Whatever is left out is worked out from the file. */
+export const importChoicesSchema = z.object({
+  country: optional(
+    z
+      .string(BAD_COUNTRY)
+      .trim()
+      .toUpperCase()
+      .refine((code) => PHONE_COUNTRIES.includes(code), BAD_COUNTRY)
+  ),
+  source: optional(shortText()),
+  owner_ids: z.array(recordId(), 'List the counsellors.').max(LIMITS.pageRows).optional(),
+  mapping: byColumn(choice(IMPORT_FIELDS)),
+  date_orders: byColumn(choice(DATE_ORDERS)),
+  keep_unmatched: flag().optional(),
+  keep_duplicates: flag().optional(),
+});
