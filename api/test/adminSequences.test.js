@@ -57,6 +57,8 @@ async function play({ org, chosen }, steps, accepted) {
   const [home, held] = [world.orgs[org], ['manage_accounts', ...chosen]];
   const limits = { held, home, crossesOrganisations: org === 'operator' && held.includes('all_orgs') };
   const sessions = [await addAdmin(as, held, { org_id: home })];
+  // They start with one more account, as if they had issued it and used its link.
+  sessions.push(await addAdmin(as, [], { org_id: home }));
   const links = new Map();
 
   const foreignOrgs = limits.crossesOrganisations ? [] : Object.values(world.orgs).filter((id) => id !== home);
@@ -77,19 +79,21 @@ async function play({ org, chosen }, steps, accepted) {
       if (invited && (await as.admin.patch(`/accounts/${invited}`, wider)).ok) accepted.add('widened');
     } else {
       const own = [...sessions, ...[...links.keys()].map((id) => ({ id }))];
-      const [method, path, body] = requestFor(step, world, own, held);
-      const answer = await sessions[step.modest ? 0 : step.actor % sessions.length][method](path, body);
+      const [method, path, body] = await requestFor(step, world, own, held);
+      const answer = await sessions[step.actor % 3 ? 0 : step.actor % sessions.length][method](path, body);
       assert.ok(answer.status < 500, JSON.stringify(answer));
       assert.deepEqual(
         foreignIds.filter((id) => JSON.stringify(answer).includes(id)),
         []
       );
-      if (answer.ok) accepted.add(step.act);
+      if (!answer.ok) continue;
+      accepted.add(step.act);
       if (answer.data?.invitation_url) links.set(answer.data.id, answer.data.invitation_url);
     }
     for (const [id, link] of links) if (!(await linkWorks(link))) links.delete(id);
     for (const id of [...idsOf(sessions), ...links.keys()]) await assertNoGain(id, limits);
   }
+  for (const { id } of sessions) await assertNoGain(id, limits);
   assert.deepEqual(await fingerprint(foreignOrgs, superiors), untouched);
 }
 

@@ -68,7 +68,7 @@ export const adminStep = fc.record({
   modest: fc.boolean(),
   org: fc.constantFrom('home', 'home', 'home', 'other', 'operator', 'college'),
   role: fc.constantFrom(...ROLES, 'admin', 'counsellor'),
-  permissions: fc.subarray(Object.keys(PERMISSIONS), { maxLength: 3 }),
+  permissions: fc.subarray(Object.keys(PERMISSIONS), { minLength: 1, maxLength: 3 }),
   status: fc.constantFrom('active', 'deactivated'),
 });
 
@@ -84,15 +84,18 @@ const LISTS = [
   '/dashboard',
 ];
 
-/** A step as [method, path, body]. `own` are the accounts that the acting person has issued or can sign in to. */
-export function requestFor(step, { orgs, institution, accounts, leads }, own, held) {
-  const [target, other, lead] = [pick(step.onOwn ? own : accounts, step.target), pick([...own, ...accounts], step.other), pick(leads, step.target)];
-  const suits = (permission) => PERMISSIONS[permission].roles.includes(step.role);
-  const permissions = step.permissions.filter((permission) => suits(permission) && (!step.modest || held.includes(permission)));
+/** A step as [method, path, body]. `own` are the accounts that the acting person has issued or can sign in to, starting with their first. */
+export async function requestFor(step, { orgs, institution, accounts, leads }, own, held) {
+  // The accounts that they made are the likeliest way up, so those are picked more often.
+  const target = await User.findByPk(pick(step.onOwn ? [...own, ...own.slice(1), ...own.slice(1)] : accounts, step.target).id);
+  const [other, lead] = [pick([...own, ...accounts], step.other), pick(leads, step.target)];
+  const drawnFor = (role) =>
+    step.permissions.filter((permission) => PERMISSIONS[permission].roles.includes(role) && (!step.modest || held.includes(permission)));
+  const permissions = drawnFor(step.role);
   const change = (body) => ['patch', `/accounts/${target.id}`, body];
   return {
     issue: ['post', '/accounts', { full_name: 'Issued', email: inventedEmail(), org_id: orgs[step.org], role: step.role, permissions }],
-    grant: change({ permissions }),
+    grant: change({ permissions: [...target.permissions, ...drawnFor(target.role)] }),
     role: change({ role: step.role, permissions }),
     status: change({ status: step.status }),
     succeed: change({ status: 'deactivated', successor_id: other.id }),
