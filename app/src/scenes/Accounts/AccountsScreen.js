@@ -2,7 +2,7 @@ import { ACCOUNT_STATUSES, can, ROLES } from '@admissions/rules';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, Caption, Card, ChoiceChips, Fill, Heading, Inline, Label, Select, Subline } from '../../components';
+import { BottomSheet, Caption, Card, ChoiceChips, FilterFooter, Heading, Label, Select, Subline } from '../../components';
 import { useSearchedList } from '../../hooks/useSearchedList';
 import { useSession } from '../../hooks/useSession';
 import { optionsFor } from '../../locales/words';
@@ -15,16 +15,7 @@ function FilterSheet({ filters, setFilters, onClose }) {
   const { user } = useSession();
   const organisations = useOrganisationChoices();
   const bound = (key) => ({ label: t(key), value: filters[key], onChange: (value) => setFilters({ ...filters, [key]: value }), clearable: true });
-  const footer = (
-    <Inline>
-      <Fill>
-        <Button label={t('filters.reset')} onPress={() => setFilters({})} />
-      </Fill>
-      <Fill>
-        <Button variant="filled" label={t('filters.show')} onPress={onClose} />
-      </Fill>
-    </Inline>
-  );
+  const footer = <FilterFooter showLabel={t('filters.show')} onReset={() => setFilters({})} onShow={onClose} />;
   return (
     <BottomSheet title={t('common:search.filters')} onClose={onClose} footer={footer}>
       <Label>{t('role')}</Label>
