@@ -16,7 +16,8 @@ export async function findStudents(user, name, filter = {}) {
       order by l.active_at desc, l.id desc limit ${MOST_CHOICES + 1}`);
   if (withoutContacts(name) !== name) return find();
 
-  const holding = (ending) => terms.map((term) => sql`' ' || l.search_text like ${`% ${term}${ending}`}`);
+  // The spaces let the trigram index serve even a name of two letters.
+  const holding = (ending) => terms.map((term) => sql`(l.search_text like ${term + ending} or l.search_text like ${`% ${term}${ending}`})`);
   const whole = await find(...holding(' %'));
   return whole.length > 0 || terms.every((term) => term.length < SHORTEST_BEGINNING) ? whole : find(...holding('%'));
 }

@@ -1,32 +1,47 @@
 import { foldedWords, KEYED_FILTERS, matchKey } from '#rules';
 import { join, raw, rows, sql } from '../../db/query.js';
-import { organisationScope, visibleLeads, within } from '../visibility.js';
+import { leadScope, organisationScope, within } from '../visibility.js';
 import { runsFrom, spellingsOf } from './words.js';
 
-const MOST_SOURCES = 200;
+const MOST_SOURCES = 1000;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 /** A phrase that is several of these, like Delhi, is taken as the first unless the question says which. */
 const FIELD_ORDER = ['city', 'state', 'region', 'source', 'owner', 'org_id'];
 
-/** Each key costs one step into an index, however many leads there are. */
+/**
+ * The first live lead at or after a place in the index of a field's keys and organisations. Asked as an equality,
+ * the planner prefers to read through a whole organisation for each phrase that is no place at all.
+ */
+function firstFrom(field, key, orgId) {
+  const column = raw(`${field}_key`);
+  return sql`(select ${column} as key, ${raw(field)} as value, org_id, owner_id from leads
+    where (${column}, org_id) >= (${key}, ${orgId}::uuid) and deleted_at is null order by ${column}, org_id limit 1)`;
+}
+
+/** Those of the keys, which `asked` selects as `key`, that a visible lead has in this field. */
+function inUse(user, field, asked) {
+  const scope = leadScope(user);
+  return sql`select ${field}::text as field, l.key, l.value from (${asked}) asked, lateral ${firstFrom(field, raw('asked.key'), scope.org_id ?? FIRST_ID)} l
+    where l.key = asked.key and ${within(scope)}`;
+}
+
 function valuesInUse(user, keys) {
-  const lookUp = (field) => sql`select ${field}::text as field, asked.key, found.value from unnest(${keys}::text[]) asked(key),
-    lateral (select ${raw(field)} as value from leads l where ${raw(`l.${field}_key`)} = asked.key and ${visibleLeads(user)}
-      order by ${raw(`l.${field}_key`)}, l.org_id limit 1) found`;
-  return rows(join(KEYED_FILTERS.map(lookUp), ' union all '));
+  const lookUps = KEYED_FILTERS.map((field) => inUse(user, field, sql`select unnest(${keys}::text[]) as key`));
+  return rows(join(lookUps, ' union all '));
 }
 
 /** Sources are few, so they can be walked from one key to the next and matched by a single word: "fair" for "Education fair". */
 function sourcesInUse(user) {
-  const next = (after) => sql`(select l.source_key as key, l.source as value from leads l where l.source_key > ${after} and ${visibleLeads(user)}
-    order by l.source_key limit 1)`;
-  return rows(sql`with recursive walk as (${next('')} union all select step.* from walk, lateral ${next(raw('walk.key'))} step)
-    select * from walk limit ${MOST_SOURCES}`);
+  const after = (key) => sql`(select source_key from leads where source_key > ${key} and deleted_at is null order by source_key limit 1)`;
+  const everySource = sql`with recursive walk(key) as (${after('')} union all select ${after(raw('walk.key'))} from walk where key is not null)
+    select key from walk limit ${MOST_SOURCES}`;
+  return rows(inUse(user, 'source', everySource));
 }
 
 function namesInReach(user) {
   const scope = organisationScope(user);
   return rows(sql`select 'owner' as field, u.id as value, u.full_name as name from users u
-      where ${within(scope, 'u')} and (u.role = 'counsellor' or (select true from leads where owner_id = u.id and deleted_at is null limit 1))
+      where ${within(scope, 'u')} and (u.role = 'counsellor' or (select true from leads where owner_id = u.id and deleted_at is null order by active_at limit 1))
     union all select 'org_id', o.id, o.name from (select id, id as org_id, name, type from organisations) o
       where o.type = 'agency' and ${within(scope, 'o')}`);
 }
