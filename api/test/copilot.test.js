@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
+import fc from 'fast-check';
 import { fullName } from '#rules';
 import { rows, sql } from '../src/db/query.js';
 import { User } from '../src/models/index.js';
@@ -87,10 +88,18 @@ test("another organisation's students, places, sources and counsellors are unkno
   assert.equal((await ask(as.admin, 'leads in Penzance')).declined, 'unclear');
 });
 
-test('no question changes a lead', async () => {
+test('a word that means nothing is never passed over, wherever it stands, and no question changes a lead', async () => {
   const state = () => rows(sql`select id, revision, status, owner_id, deleted_at from leads order by id`);
   const earlier = await state();
-  for (const [question] of QUESTIONS) await ask(as.admin, question);
+  const spoilt = fc.tuple(fc.constantFrom(...QUESTIONS), fc.nat()).map(([[question], place]) => {
+    const words = question.split(' ');
+    return words.toSpliced(place % (words.length + 1), 0, 'zqxw').join(' ');
+  });
+  const isTold = async (question) => {
+    const { declined, not_understood, filter } = await ask(as.admin, question);
+    return Boolean(declined) || [...not_understood, filter?.q].join().includes('zqxw');
+  };
+  await fc.assert(fc.asyncProperty(spoilt, isTold), { seed: 2027, numRuns: 150 });
   assert.deepEqual(await state(), earlier);
 });
 

@@ -3,20 +3,17 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { textPdf } from '../src/sample/textPdf.js';
-import { raw, rows, sql } from '../src/db/query.js';
+import { rows, sql } from '../src/db/query.js';
 import { addDocument } from './support/documents.js';
 import { addApplication, addEntry, addLead, addNote, addTask, inDays } from './support/records.js';
 import { assertRefused, idsOf, sampleSuite } from './support/suite.js';
+import { tablesHolding } from './support/tables.js';
 
 const as = sampleSuite();
 
 /** The tables and stored files that hold the marker, whatever its case. */
 async function placesHolding(marker) {
-  const places = [];
-  for (const { tablename } of await rows(sql`select tablename from pg_tables where schemaname = 'public' order by 1`)) {
-    const found = await rows(sql`select from ${raw(`"${tablename}"`)} r where r::text ilike ${`%${marker}%`} limit 1`);
-    if (found.length) places.push(tablename);
-  }
+  const places = await tablesHolding(marker);
   for (const entry of await readdir(as.workspace.dataDir, { recursive: true, withFileTypes: true })) {
     const file = path.join(entry.parentPath, entry.name);
     if (entry.isFile() && `${file} ${await readFile(file, 'latin1')}`.includes(marker)) places.push('a file');

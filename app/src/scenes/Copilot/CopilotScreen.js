@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, ChoiceChip, EmptyState, Fill, IconButton, Inline, Input, InputBox, Screen, ScrollBody } from '../../components';
-import { useOfflineReason } from '../Settings/useOfflineReason';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { Turn } from './Turn';
 import { useQuestions } from './useQuestions';
 

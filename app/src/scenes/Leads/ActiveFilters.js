@@ -4,17 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ChoiceChip } from '../../components';
 import { useLeadFilters } from '../../hooks/useLeadFilters';
-import { formatDate } from '../../locales/dates';
-import { wordFor } from '../../locales/words';
 import { useCounsellorChoices } from '../Handover/CounsellorPicker';
+import { filterInWords } from './filterInWords';
 
 /** The keys that narrow the list, the search aside. */
 export const activeFilters = (filters) => Object.keys(filters).filter((key) => key !== 'q' && key !== 'sort' && String(filters[key]) !== 'false');
 
-const IN_WORDS = {
-  status: (status) => wordFor('status', status),
-  sort: (sort) => wordFor('sort', sort),
-  created_since: formatDate,
+const NAME_OF = {
   owner: (id, counsellors) => counsellors.find((counsellor) => counsellor.id === id)?.full_name,
   org_id: (id, counsellors) => counsellors.find((counsellor) => counsellor.org_id === id)?.org_name,
 };
@@ -29,8 +25,7 @@ export function ActiveFilters() {
   if (keys.length === 0) return null;
 
   const chip = (key) => {
-    const value = (IN_WORDS[key] ?? String)(filters[key], counsellors);
-    const words = t(`active.${key}`, { value, context: value ? undefined : 'unnamed' });
+    const words = filterInWords(key, NAME_OF[key] ? NAME_OF[key](filters[key], counsellors) : filters[key]);
     return <ChoiceChip key={key} icon={X} label={words} aria-label={t('active.remove', { words })} onPress={() => changeFilters({ [key]: null })} />;
   };
   return (

@@ -2,6 +2,7 @@ import { can } from '@admissions/rules';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Building from 'lucide-react-native/icons/building-2';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -16,4 +17,5 @@ export const MORE_ROWS = [
   { screen: 'Institutions', icon: GraduationCap, allow: holding('manage_institutions') },
   { screen: 'RemovedLeads', icon: ArchiveRestore, allow: holding('manage_leads') },
   { screen: 'Audit', icon: ScrollText, allow: holding('view_audit') },
+  { screen: 'SupportRequests', icon: LifeBuoy, allow: holding('read_support') },
 ];

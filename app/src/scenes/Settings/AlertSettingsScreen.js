@@ -2,10 +2,10 @@ import { can } from '@admissions/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Divider, Screen, ScrollBody, showError, SwitchRow } from '../../components';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
 import { wordFor } from '../../locales/words';
-import { useOfflineReason } from './useOfflineReason';
 
 /** The kinds of notification that can reach this account. */
 function kindsFor(user) {

@@ -1,8 +1,8 @@
 import { changePasswordSchema } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
 import { Caption, FormScreen, PasswordField, showToast } from '../../components';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useWrite } from '../../hooks/useWrite';
-import { useOfflineReason } from './useOfflineReason';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation('settings');

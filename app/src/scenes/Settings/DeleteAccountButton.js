@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, confirm, showToast } from '../../components';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
 import { sentenceFor } from '../../locales/words';
 import { useUnsentGuard } from '../Unsent/useUnsentGuard';
-import { useOfflineReason } from './useOfflineReason';
 
 export function DeleteAccountButton() {
   const { t } = useTranslation('settings');

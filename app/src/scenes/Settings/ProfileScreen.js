@@ -1,10 +1,10 @@
 import { profileSchema } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
 import { Caption, FormScreen, ReadValue, showToast, TextField } from '../../components';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
 import { wordFor } from '../../locales/words';
 import { useEdit } from '../Editing/useEdit';
-import { useOfflineReason } from './useOfflineReason';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation('settings');

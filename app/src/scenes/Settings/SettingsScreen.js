@@ -1,6 +1,4 @@
-import { can } from '@admissions/rules';
 import Bell from 'lucide-react-native/icons/bell';
-import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -19,7 +17,6 @@ const PAGES = [
   { screen: 'ChangePassword', icon: KeyRound, label: 'password.title' },
   { screen: 'AlertSettings', icon: Bell, label: 'alerts.title' },
   { screen: 'Support', icon: LifeBuoy, label: 'support.title' },
-  { screen: 'SupportRequests', icon: Inbox, label: 'requests.title', allow: 'read_support' },
   { screen: 'Privacy', icon: Shield, label: 'privacy.title' },
   { screen: 'About', icon: Info, label: 'about.title' },
 ];
@@ -37,7 +34,7 @@ export function SettingsScreen({ navigation }) {
           <Caption>{user.email}</Caption>
         </Card>
         <Stack gap={6}>
-          {PAGES.filter(({ allow }) => !allow || can(user, allow)).map(({ screen, icon, label }) => (
+          {PAGES.map(({ screen, icon, label }) => (
             <MenuRow key={screen} icon={icon} label={t(label)} onPress={() => navigation.navigate(screen)} />
           ))}
         </Stack>

@@ -1,9 +1,9 @@
 import { LIMITS, supportRequestSchema } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, MultilineField, showToast, Subline, TextField } from '../../components';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
-import { useOfflineReason } from './useOfflineReason';
 
 export function SupportScreen({ navigation }) {
   const { t } = useTranslation('settings');
