@@ -11,7 +11,7 @@ function withChanges(home, changes, scope) {
     ...home,
     today: listedTasks(home.today, changes, { ...scope, group: 'today' }),
     overdue: listedTasks(home.overdue, changes, { ...scope, group: 'overdue' }),
-    counts: adjustedCounts(home.counts, [...home.today, ...home.overdue], changes, scope),
+    counts: adjustedCounts(home.counts, { today: home.today, overdue: home.overdue }, changes, scope),
   };
 }
 

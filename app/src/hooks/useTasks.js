@@ -36,7 +36,7 @@ export function useTaskList(filters = {}) {
     if (!source) {
       return {
         items: listedTasks(listed, changes, { group, belongs, now }),
-        counts: serverCounts && adjustedCounts(serverCounts, listed, changes, { belongs, now }),
+        counts: serverCounts && adjustedCounts(serverCounts, group ? { [group]: listed } : groupTasks(listed, now), changes, { belongs, now }),
       };
     }
     const tasks = withTaskChanges([...source.values()], changes, belongs);

@@ -81,12 +81,19 @@ export function setUpPhone() {
       return clientOf(phone.server.url, token).post('/auth/logout');
     },
     /** Waits until only refused and held items are left. It nudges the queue as "Try sending now" does, to skip the backoff. */
-    drain: (left = 0) =>
-      eventually(async () => {
-        await services.checkConnection();
-        await phone.account.outbox.flush();
-        expect(phone.queue).toHaveLength(left);
-      }),
+    async drain(left = 0) {
+      await services.checkConnection();
+      // Patience starts afresh with each item sent, so that a long queue on a busy machine does not run out of it.
+      for (let length = phone.queue.length; length > left; length = phone.queue.length) {
+        await eventually(async () => {
+          await services.checkConnection();
+          await phone.account.outbox.flush();
+          expect(phone.queue.length).toBeLessThan(length);
+        });
+      }
+      await phone.account.outbox.flush();
+      expect(phone.queue).toHaveLength(left);
+    },
     /** Waits for a sync that began after this call. */
     async sync() {
       const earlier = Math.max(Date.now(), phone.saved.syncedAsOf);

@@ -68,16 +68,22 @@ export function listedTasks(tasks, changes, { group, belongs, now }) {
   return withTaskChanges(tasks, changes, belongs).filter((task) => !group || !changedIds.has(task.id) || taskGroup(task, now) === group);
 }
 
-/** The server's counts, moved by this device's changes. `listed` are the tasks that came with them. */
-export function adjustedCounts(counts, listed, changes, { belongs, now }) {
+/** The server's counts, moved by this device's changes. `lists` holds the tasks that came with them, by group. */
+export function adjustedCounts(counts, lists, changes, { belongs, now }) {
   const adjusted = { ...counts };
-  const counted = new Map(listed.map((task) => [task.id, task]));
+  const counted = new Map(Object.values(lists).flatMap((tasks) => tasks.map((task) => [task.id, task])));
+  const groupOf = (task) => task?.due_at && taskGroup(task, now);
   const count = (task, step) => {
-    const group = task?.due_at && taskGroup(task, now);
-    if (group in adjusted) adjusted[group] = Math.max(0, adjusted[group] + step);
+    if (groupOf(task) in adjusted) adjusted[groupOf(task)] = Math.max(0, adjusted[groupOf(task)] + step);
   };
+  function wouldBeListed(task) {
+    const list = lists[groupOf(task)];
+    return list && (list.length >= counts[groupOf(task)] || (list.length > 0 && compareTasks(task, list.at(-1)) < 0));
+  }
+
   for (const { before, record } of changes.filter((change) => isTaskChange(change) && belongs(change.record))) {
-    count(counted.get(record.id) ?? before, -1);
+    // The server can have made a change before its reply gets here. The task has then left its old list, and is counted in its new one.
+    count(counted.get(record.id) ?? (wouldBeListed(before) ? record : before), -1);
     count(record, 1);
     counted.set(record.id, record);
   }
