@@ -39,12 +39,30 @@ test('the same leads give the same result however they are saved', async () => {
       )
     ),
     'a title and empty rows': lines([['Leads from the fair, March'], [], ['', '', ''], HEADER, [], ...TABLE.slice(1), ['', '']], ';'),
+    'a title with commas over semicolons': `Fair, Pune, March 2026, hall 4, day 2, all desks, final, v2\n${lines(TABLE, ';')}`,
+    'a line that names the separator': `sep=;\r\n${lines(TABLE, ';', '\r\n')}`,
+    'a repeated header': lines([...TABLE.slice(0, 2), HEADER.map((header) => header.toUpperCase()), TABLE[2]]),
+    'blank columns': lines(TABLE.map((row) => ['', ...row.toSpliced(2, 0, ''), ''])),
+    'dates as day numbers': dated('46085', '46106.5'),
+    'a stray cell far to the right': await workbookOf({ Leads: TABLE.with(1, Object.assign([...TABLE[1]], { 900: 'x' })) }),
     'the day first': dated('04/03/2026', '25/03/2026'),
     'the month first, with times': dated('3/4/26 9:15 AM', '3/25/26 17:00'),
     'months in words': dated('Wednesday, March 4th, 2026', '25-MAR-26'),
     'a workbook with a cover sheet': await workbookOf({ Cover: [['Fair report']], Leads: [['March'], [], ...asCells] }),
   };
   for (const [way, content] of Object.entries(savings)) assert.deepEqual(stored(await preview(content)), stored(expected), way);
+});
+
+test('accents survive in a file of one row, and as the only ones at the end of a long file', async () => {
+  const filler = `Ravi,9876500204,${'Asked about the fees. '.repeat(20)}\n`.repeat(1000);
+  const [western, chinese] = [['Inês', 'José', 'Núñez', 'Zoë', 'O’Neil'], ['李娜']];
+  for (const [encoding, names] of Object.entries({ utf8: [...western, ...chinese], 'windows-1252': western, gbk: chinese })) {
+    for (const [index, name] of names.entries()) {
+      const before = index === 1 ? filler : '';
+      const read = await preview(iconv.encode(`Name,Phone,Comment\n${before}${name},9876500215,\n`, encoding));
+      assert.equal(column(read, 'first_name').at(-1), name, encoding);
+    }
+  }
 });
 
 test('exports of advertisements, forms and other systems are matched by their headers', async () => {
@@ -77,6 +95,16 @@ test('phones are read as the Lead Form reads them', async () => {
   assert.match(read.problems[0].problem, /^Phone: .*like \+91/);
 });
 
+test('a phone that a spreadsheet has turned into a number is read only where nothing was lost', async () => {
+  const phones = [9876543210, 919876543210, 447700900123, 14155550100, -5550514];
+  const read = await preview(await workbookOf({ Leads: [['Name', 'Phone'], ...phones.map((phone, index) => [`Person ${index}`, phone])] }));
+  assert.deepEqual(column(read, 'phone'), Array(2).fill('+919876543210'));
+  assert.deepEqual(
+    read.problems.map(({ problem }) => problem.match(/lost its \+|a sum/)[0]),
+    ['lost its +', 'lost its +', 'a sum']
+  );
+});
+
 test('a bad row is reported by its row in the spreadsheet, and nothing lost is guessed', async () => {
   const text =
     'Title\n\nName,Phone,Comment\nGood One,9876500207,"two\nlines"\n\nRounded,9.19877E+11,\n?? ??,9876500208,\nNo Contact,,\nShifted,Name,9876500209,x\n';
@@ -91,11 +119,17 @@ test('a bad row is reported by its row in the spreadsheet, and nothing lost is g
   assert.match(String(await as.counsellor.must.get(`/imports/${id}/problems`)), /^\ufeffRow,Problem,Name,Phone,Comment\r\n6,.*Rounded,9\.19877E\+11/);
   const fromWorkbook = await preview(await workbookOf({ Leads: [[], ['Name', 'Phone'], [], ['No Contact']] }));
   assert.equal(fromWorkbook.problems[0].row, 4);
+  assert.equal((await preview('sep=;\nName;Phone\nNo Contact;\n')).problems[0].row, 2);
 });
 
 test('a column that cannot tell its date order asks, and is not committed until answered', async () => {
   const { id, columns } = await preview('Name,Phone,Enquiry date\nDated Person,9876500210,04/03/2026\n');
-  assert.deepEqual(columns[2].dates, { order: null, example: '04/03/2026', readings: { day_first: '2026-03-04', month_first: '2026-04-03' } });
+  assert.deepEqual(columns[2].dates, {
+    order: null,
+    settled: false,
+    example: '04/03/2026',
+    readings: { day_first: '2026-03-04', month_first: '2026-04-03' },
+  });
   await assertRefused(as.counsellor.post(`/imports/${id}/commit`), 'invalid', 'date_orders');
   await as.counsellor.must.post(`/imports/${id}/commit`, { date_orders: [null, null, 'month_first'] });
   assert.equal((await as.counsellor.all('/leads?q=dated'))[0].created_at.slice(0, 10), '2026-04-03');
@@ -113,10 +147,13 @@ test('a file that cannot be imported is refused with its cause', async () => {
     ['Name,Phone\n', 'invalid', /no rows/],
     ['Asha,9876500213\nRavi,9876500214\n', 'invalid', /no header/],
     ['Name,Phone\n"Asha,9876500213\nRavi,9876500214\n', 'invalid', /Row 2 .*quotation mark/],
+    ['Name,City,Phone\nAsha,Pune,9876500213\nCity,Name,Phone,Email\nKochi,Ravi,9876500214,\n', 'invalid', /Row 3 is a second header/],
+    [await workbookOf({ Leads: [...TABLE, ...Array(4996).fill([]), Object.assign([], { 16384: 'x' })] }), 'too_large', /column XFD and row 5000/],
     ['%PDF-1.7\n', 'unsupported_type', /PDF/],
     [workbook.subarray(0, 2000), 'unsupported_type', /damaged/],
     [claimingGigabytes, 'too_large', /unpacks/],
     [`Name,Phone\n${'A,1\n'.repeat(LIMITS.importRows + 1)}`, 'too_large', /50,000 rows/],
+    [`Name,Phone\n${'A,1\n'.repeat(5e6)}`, 'too_large', /50,000 rows/],
     [Buffer.alloc(LIMITS.importBytes + 1), 'too_large', /20 MB/],
   ];
   for (const [content, code, cause] of files)

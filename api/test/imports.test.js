@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import ExcelJS from 'exceljs';
 import { LEAD_FIELDS } from '#rules';
-import { raw, rows } from '../src/db/query.js';
+import { raw, rows, sql } from '../src/db/query.js';
 import { addLead, addNote, inDays } from './support/records.js';
 import { importSheet, previewSheet } from './support/sheets.js';
 import { assertRefused, idsOf, sampleSuite } from './support/suite.js';
@@ -21,6 +21,15 @@ test('a duplicate is skipped unless wanted, a sibling is flagged, and a second i
   const leads = await named(as.counsellor, 'twice');
   assert.deepEqual([leads.length, (await as.counsellor.must.get(`/leads/${leads[1].id}`)).duplicate_count], [2, 1]);
   assert.equal((await importSheet(as.counsellor, file, { keep_duplicates: true })).counts.imported, 4);
+});
+
+test('an export from before a merge brings nobody back, and a lead renamed since comes in flagged', async () => {
+  const lead = (first_name) => addLead(as.counsellor, { first_name, region: 'Since' });
+  const [survivor, duplicate, renamed] = [await lead('Survivor'), await lead('Mergedaway'), await lead('Misspelt')];
+  const exported = await as.counsellor.must.get('/exports/leads?region=Since');
+  await as.counsellor.must.post(`/leads/${survivor.id}/merge`, { duplicate_id: duplicate.id });
+  await as.counsellor.must.patch(`/leads/${renamed.id}`, { first_name: 'Respelt' });
+  assert.deepEqual((await previewSheet(as.counsellor, exported)).counts, { new: 1, duplicate: 2, invalid: 0, flagged: 1 });
 });
 
 test('commits sent together, of one preview or of two, store each lead once', async () => {
@@ -72,6 +81,7 @@ test('undo removes the leads that nobody has worked on, and says which it kept',
   assert.deepEqual([undone.counts.removed, undone.counts.kept, idsOf(undone.kept)], [2, 2, idsOf([noted, edited])]);
   assert.deepEqual(idsOf(await named(as.counsellor, 'undone')), idsOf([noted, edited]));
   assert.deepEqual(await as.counsellor.must.post(`/imports/${id}/undo`), undone);
+  assert.deepEqual(await as.counsellor.must.get(`/imports/${id}`), undone);
 });
 
 test('previews and bad rows are gone within a day', async () => {
@@ -82,6 +92,16 @@ test('previews and bad rows are gone within a day', async () => {
   await assertRefused(as.counsellor.get(`/imports/${waiting.id}`), 'not_available');
   assert.equal((await as.counsellor.must.get(`/imports/${committed.id}`)).has_problems, false);
   assert.deepEqual(await rows(raw('select id from imports where file is not null or problems is not null')), []);
+});
+
+test("an erasure drops the stored files and bad rows that could hold the student, and no other agency's", async () => {
+  const lead = await addLead(as.counsellor, { first_name: 'Forgotten' });
+  const file = 'Name,Phone\nForgotten,\n';
+  await Promise.all([previewSheet(as.counsellor, file), previewSheet(as.admin, file), importSheet(as.counsellor, file)]);
+  const unrelated = await previewSheet(as.manager, file);
+  await rows(sql`update imports set created_by = ${as.newcomer.id} where id = ${unrelated.id}`);
+  await as.manager.must.post(`/leads/${lead.id}/erase`);
+  assert.deepEqual(idsOf(await rows(raw('select id from imports where file is not null or problems is not null'))), [unrelated.id]);
 });
 
 test("an export of everything holds only the account's leads, and is audited", async () => {

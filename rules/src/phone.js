@@ -12,6 +12,14 @@ export function normalisePhone(typed, defaultCountry) {
   return phone?.isPossible() ? phone.number : null;
 }
 
+/** Whether bare digits are too long for a mobile of `country`, and would be a number abroad with a plus before them. */
+export function mayLackPlus(digits, country) {
+  if (!country || !/^[1-9]\d{10,}$/.test(digits)) return false;
+  const atHome = parsePhoneNumberFromString(digits, country)?.nationalNumber ?? digits;
+  const abroad = normalisePhone(`+${digits}`);
+  return atHome.length > getExampleNumber(country, examples).nationalNumber.length && abroad !== null && abroad !== normalisePhone(digits, country);
+}
+
 export const phoneExample = (country) => getExampleNumber(country ?? 'GB', examples).formatInternational();
 
 export const formatPhone = (e164) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;

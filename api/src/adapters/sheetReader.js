@@ -1,57 +1,69 @@
-import { finished } from 'node:stream/promises';
-import { promisify } from 'node:util';
-import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
-import yauzl from 'yauzl';
 import { invalid, Refusal } from '../refusal.js';
+import { checkWorkbookSize, MOST_FILLED_ROWS, tooManyRows } from './sheetLimits.js';
 import { unguardFormula } from './sheetWriter.js';
 
-const MOST_UNPACKED_MB = 100;
+// Given more one-byte code pages to choose from, the detector misreads Western names in short files.
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'gb18030'];
+const DELIMITERS = [',', ';', '\t', '|'];
+const TOP = { preview: 100, skipEmptyLines: 'greedy', newline: '\n' };
+// Excel obeys this first line and does not show it, so it is no row.
+const SEPARATOR_LINE = /^"?sep=."?\n/i;
 
 const unsupported = (what) => new Refusal('unsupported_type', `${what} Save it as CSV or XLSX and try again.`);
 
-function readText(bytes) {
-  const encoding = chardet.detect(bytes);
-  const text = iconv.encodingExists(encoding) && iconv.decode(bytes, encoding);
-  if (text === false || text.includes('\0')) throw unsupported('This file is not a spreadsheet, or its text is in an encoding that cannot be read.');
-  const { meta } = Papa.parse(text, { preview: 50, skipEmptyLines: 'greedy', delimitersToGuess: [',', ';', '\t', '|'] });
-  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), { delimiter: meta.delimiter, newline: '\n', transform: unguardFormula });
-  // After a stray quote the rows run together, and no row can be trusted.
-  if (errors.length) throw invalid({ file: `Row ${errors[0].row + 1} has a quotation mark that is not closed properly.` });
-  return [{ rows: data }];
-}
+function readText(bytes, rateTop) {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  const decoded = encoding && iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
+  if (decoded === null || decoded.includes('\0'))
+    throw unsupported('This file is not a spreadsheet, or its text is in an encoding that cannot be read.');
+  const text = decoded.replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
 
-/** yauzl stops at an entry that unpacks to more than it declares, so the declared sizes can be trusted once all have been read. */
-async function checkUnpackedSize(bytes) {
-  const archive = await promisify(yauzl.fromBuffer)(bytes, { lazyEntries: true });
-  const entries = [];
-  for await (const entry of archive.eachEntry()) entries.push(entry);
-  if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > MOST_UNPACKED_MB * 1024 * 1024) {
-    throw new Refusal('too_large', `This workbook unpacks to more than ${MOST_UNPACKED_MB} MB. Save the leads' sheet alone, or as CSV.`);
+  // A title above the table misleads the parser's guess, so the guess only breaks a tie.
+  const top = text.slice(0, 256 * 1024);
+  const [{ delimiter }] = [Papa.parse(top, { ...TOP, delimitersToGuess: DELIMITERS }).meta.delimiter, ...DELIMITERS]
+    .map((delimiter) => ({ delimiter, rating: rateTop(Papa.parse(top, { ...TOP, delimiter }).data) }))
+    .sort((a, b) => b.rating - a.rating);
+
+  const rows = [];
+  let row = 0;
+  function step({ data: cells, errors }) {
+    row += 1;
+    // After a stray quote the rows run together, and no row can be trusted.
+    if (errors.length) throw invalid({ file: `Row ${row} has a quotation mark that is not closed properly.` });
+    if (cells.some((cell) => cell.trim()) && rows.push({ row, cells: cells.map(unguardFormula) }) > MOST_FILLED_ROWS) throw tooManyRows();
   }
-  for (const entry of entries) await finished((await archive.openReadStreamPromise(entry)).resume());
+  Papa.parse(text, { delimiter, newline: '\n', step });
+  return [{ rows }];
 }
 
 // A workbook's dates have no zone, so only the day is kept.
 const cellText = (cell) => (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''));
 
+const filledRows = (data) =>
+  data.flatMap((cells, index) => (cells.some((cell) => cell !== null) ? { row: index + 1, cells: cells.map(cellText) } : []));
+
 async function readXlsx(bytes) {
   try {
-    await checkUnpackedSize(bytes);
-    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
+    await checkWorkbookSize(bytes);
+    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: filledRows(data) }));
   } catch (error) {
     throw error instanceof Refusal ? error : unsupported('This workbook is damaged, or is not an XLSX file.');
   }
 }
 
-/** Each sheet of a CSV, TSV or XLSX file as rows of text, with empty rows in place so that rows keep their numbers. The type is judged by content. */
-export async function readSheets(bytes) {
+/**
+ * Each sheet of a CSV, TSV or XLSX file, with its filled rows as { row, cells }, numbered as a spreadsheet shows them. The type is judged by content.
+ * `rateTop` is given a text file's first rows as each delimiter splits them, and the highest rating wins.
+ */
+export async function readSheets(bytes, rateTop) {
   const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
   if (ext === 'xlsx' || ext === 'zip') return readXlsx(bytes);
   if (ext === 'cfb') throw unsupported('This is an old XLS workbook, or one with a password.');
   if (['pdf', 'jpg', 'png', 'ods', 'docx', 'xml'].includes(ext)) throw unsupported(`This is a ${ext.toUpperCase()} file.`);
-  return readText(bytes);
+  return readText(bytes, rateTop);
 }

@@ -14,9 +14,9 @@ import {
 } from '#rules';
 import { clock } from '../clock.js';
 import { pageFields } from '../db/paging.js';
-import { commitImport, progressOf, undoImport } from '../domain/sheets/commit.js';
+import { commitImport, readImport, undoImport } from '../domain/sheets/commit.js';
 import { prepareExport } from '../domain/sheets/exports.js';
-import { changeChoices, findImport, listImports, readProblems, startImport } from '../domain/sheets/imports.js';
+import { changeChoices, listImports, readProblems, startImport } from '../domain/sheets/imports.js';
 import { createFields } from '../middleware/input.js';
 import { receiveUpload } from '../middleware/upload.js';
 import { parseOrRefuse } from '../refusal.js';
@@ -57,9 +57,9 @@ export const sheetRoutes = [
   {
     method: 'get',
     path: '/imports/:id',
-    summary: "An import's status, with its progress while it is being committed",
+    summary: "An import's status, with its progress while it is being committed, and the leads that its undo kept",
     access: 'import_leads',
-    handle: async ({ user, id }) => ({ data: { ...(await findImport(user, id)), progress: progressOf(id) } }),
+    handle: async ({ user, id }) => ({ data: await readImport(user, id) }),
   },
   {
     method: 'patch',

@@ -7,7 +7,12 @@ import { LEAD_FIELDS } from './leads.js';
 /** What a spreadsheet's column can hold. `created_at` is the date of the enquiry. */
 export const IMPORT_FIELDS = ['full_name', ...LEAD_FIELDS, 'created_at'];
 export const DATE_ORDERS = ['day_first', 'month_first'];
-export const EXPORT_FORMATS = ['csv', 'xlsx'];
+export const EXPORT_FORMATS = ['xlsx', 'csv'];
+export const SHEET_TYPES = {
+  csv: 'text/csv',
+  tsv: 'text/tab-separated-values',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 export const MOST_IMPORT_COLUMNS = 200;
 export const IMPORT_TOO_LARGE = `This file is larger than ${LIMITS.importBytes / 1024 / 1024} MB. Split it into smaller files.`;
 

@@ -3,6 +3,7 @@ import { rows, sql } from '../../db/query.js';
 import { inTransaction } from '../../db/transaction.js';
 import { auditLead } from '../audit.js';
 import { announceLeads } from '../leads/scoring.js';
+import { dropSpreadsheetsOf } from '../sheets/imports.js';
 import { actingAdmin } from './acting.js';
 import { lockAnyLead, restoreLimit } from './removedLeads.js';
 
@@ -26,7 +27,9 @@ async function erase(actor, lead) {
 
 export async function eraseLead(user, id) {
   const admin = await actingAdmin(user, 'manage_leads');
-  await erase(admin, await lockAnyLead(admin, id));
+  const lead = await lockAnyLead(admin, id);
+  await dropSpreadsheetsOf(lead.org_id);
+  await erase(admin, lead);
 }
 
 /** A merged-away record is kept as long as its survivor, so that old links still lead there. */

@@ -1,7 +1,5 @@
 import { matchKey } from '#rules';
 
-const HEADER_WITHIN_ROWS = 30;
-
 // Read in order, on a header's folded words: the first pattern that fits decides. Null marks columns that are about someone or something else.
 const PATTERNS = [
   ['guardian_phone', /\b(guardian|parent|father|mother)s?\b.*\b(phone|mobile|contact|number|whatsapp)\b/],
@@ -43,15 +41,3 @@ function fieldOf(header) {
 /** The field of each column, or null. Exports often hold the number in either of two columns, so only the phone may have several. */
 export const matchColumns = (headers) =>
   headers.map(fieldOf).map((field, index, all) => (field === 'phone' || all.indexOf(field) === index ? field : null));
-
-const isFilled = (cell) => cell.trim() !== '';
-export const hasContent = (row) => row.some(isFilled);
-
-/** The row near the top that names the most fields, or else the fullest. Titles and notes may stand above it. */
-export function findHeader(rows) {
-  const candidates = rows.slice(0, rows.findIndex(hasContent) + HEADER_WITHIN_ROWS).map((row, index) => {
-    const matched = matchColumns(row).filter(Boolean).length;
-    return { index, matched: matched > 1 ? matched : 0, filled: row.filter(isFilled).length };
-  });
-  return candidates.sort((a, b) => b.matched - a.matched || (a.matched ? 0 : b.filled - a.filled))[0];
-}

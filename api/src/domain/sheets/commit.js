@@ -18,8 +18,20 @@ const COLUMNS = raw(['id', 'org_id', 'owner_id', 'import_id', 'created_at', ...L
 // The commit's transaction hides its rows until the end, so only the process that runs it knows how far it is.
 const progress = new Map();
 
-/** The share of an import's rows written so far, or null when this process is not writing them. */
-export const progressOf = (id) => progress.get(id) ?? null;
+// A repeat that is sent after a lost reply joins the commit under way, instead of reading the file again.
+const underWay = new Map();
+
+const inReach = (user, id) => allOf(sql`l.import_id = ${id}`, visibleLeads(user));
+
+/** An import, with the share of its rows written while this process commits it, and the leads that its undo `kept`. */
+export async function readImport(user, id) {
+  const found = { ...(await findImport(user, id)), progress: progress.get(id) ?? null };
+  if (found.status !== 'undone') return found;
+  const kept = await rows(
+    sql`select l.id, l.first_name, l.last_name from leads l where ${inReach(user, id)} order by l.name_key, l.id limit ${KEPT_SHOWN}`
+  );
+  return { ...found, kept: kept.map((lead) => ({ id: lead.id, name: fullName(lead) })) };
+}
 
 const lockImport = (user, id) => findImport(user, id, undefined, 'for update');
 
@@ -58,37 +70,49 @@ async function writeLeads(user, id, plan, choices) {
   return counts;
 }
 
-/** All or nothing. A repeat answers with the first one's result. */
-export async function commitImport(user, id, changes) {
+async function commit(user, id, changes) {
   const found = await findWithFile(user, id);
-  if (found.status !== 'preview') return findImport(user, id);
+  if (found.status !== 'preview') return;
   const choices = { ...found.choices, ...changes };
   if (!(await ownersFor(user, choices)).length) throw invalid({ owner_ids: 'Choose the counsellor, or counsellors, who will own these leads.' });
   const plan = await planFor(user, found.file, choices);
   const undecided = plan.columns.find(({ dates }) => dates && !dates.order);
   if (undecided) throw invalid({ date_orders: `${undecided.header}: say whether the day or the month comes first in ${undecided.dates.example}.` });
 
-  return inTransaction(async () => {
+  await inTransaction(async () => {
     if ((await lockImport(user, id)).status === 'preview') {
-      const counts = await writeLeads(user, id, plan, choices).finally(() => progress.delete(id));
+      const counts = await writeLeads(user, id, plan, choices);
       await rows(
         sql`update imports set status = 'committed', counts = ${counts}, choices = '{}', file = null, problems = ${plan.problemsCsv} where id = ${id}`
       );
       await audit(user, 'leads_imported', { org_id: plan.org_id, record_type: 'import', record_id: id, details: { leads: counts.imported } });
     }
-    return findImport(user, id);
   });
+}
+
+/** All or nothing. A repeat answers with the first one's result. */
+export async function commitImport(user, id, changes) {
+  await findImport(user, id);
+  if (!underWay.has(id))
+    underWay.set(
+      id,
+      commit(user, id, changes).finally(() => {
+        underWay.delete(id);
+        progress.delete(id);
+      })
+    );
+  await underWay.get(id);
+  return readImport(user, id);
 }
 
 /** Removes the leads whose files nobody has changed, and names those that it kept. */
 export async function undoImport(user, id) {
   const { status, counts } = await lockImport(user, id);
   if (status === 'preview') throw notAllowed('This file has not been imported yet.');
-  const inReach = allOf(sql`l.import_id = ${id}`, visibleLeads(user));
   if (status === 'committed') {
     const now = clock.now();
     const removed =
-      await rows(sql`with gone as (update leads l set deleted_at = ${now}, revision = 1 where ${inReach} and l.revision = 0 returning l.*),
+      await rows(sql`with gone as (update leads l set deleted_at = ${now}, revision = 1 where ${inReach(user, id)} and l.revision = 0 returning l.*),
       noted as (insert into lead_events (id, lead_id, kind, by_user, at) select gen_random_uuid(), id, 'removed', ${user.id}, ${now} from gone)
       select id, org_id, owner_id from gone`);
     const [{ kept }] = await rows(sql`select count(*)::integer as kept from leads where import_id = ${id} and deleted_at is null`);
@@ -96,6 +120,5 @@ export async function undoImport(user, id) {
     await audit(user, 'import_undone', { org_id: removed[0]?.org_id, record_type: 'import', record_id: id, details: { leads: removed.length } });
     announceLeads(removed);
   }
-  const kept = await rows(sql`select l.id, l.first_name, l.last_name from leads l where ${inReach} order by l.name_key, l.id limit ${KEPT_SHOWN}`);
-  return { ...(await findImport(user, id)), kept: kept.map((lead) => ({ id: lead.id, name: fullName(lead) })) };
+  return readImport(user, id);
 }

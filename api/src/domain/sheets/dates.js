@@ -8,6 +8,9 @@ const TIME =
   /(?:[T\s,]+|\s+at\s+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*([ap]m)?\s*(z|utc|gmt)?\s*(?:([+-]\d\d?):?(\d\d)?)?(?:\s[a-z]{3,4})?$/i;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const YEAR_LAST = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
+// A date cell that has lost its format shows the days since this one.
+const SPREADSHEET_EPOCH = '1899-12-30';
+const DAY_NUMBER = /^([1-5]\d{4})([.,]\d+)?$/;
 const PLAIN_FORMATS = ['YYYY M D', 'YYYY MMM D', 'D MMM YYYY', 'MMM D YYYY', 'D MMM YY', 'YYYYMMDD'];
 const FORMATS_BY_ORDER = { day_first: ['D M YYYY', 'D M YY'], month_first: ['M D YYYY', 'M D YY'] };
 
@@ -53,6 +56,8 @@ export function dateReader(order, today) {
     return (isNextCentury ? date.subtract(100, 'year') : date).format('YYYY-MM-DD');
   }
   return (text) => {
+    const [, days] = text.match(DAY_NUMBER) ?? [];
+    if (days) return dayjs(SPREADSHEET_EPOCH).add(days, 'day').format('YYYY-MM-DD');
     const parts = dateParts(text);
     return known.has(parts) ? known.get(parts) : known.set(parts, read(parts)).get(parts);
   };

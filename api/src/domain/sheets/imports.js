@@ -82,8 +82,13 @@ export async function changeChoices(user, id, changes) {
   return { ...(await findImport(user, id)), ...preview };
 }
 
-export async function dropOldSpreadsheets() {
-  const old = sql`created_at <= ${new Date(clock.now() - KEPT_MS)}`;
-  await rows(sql`delete from imports where status = 'preview' and ${old}`);
-  await rows(sql`update imports set problems = null where problems is not null and ${old}`);
+async function dropSpreadsheets(which) {
+  await rows(sql`delete from imports where status = 'preview' and ${which}`);
+  await rows(sql`update imports set problems = null where problems is not null and ${which}`);
 }
+
+export const dropOldSpreadsheets = () => dropSpreadsheets(sql`created_at <= ${new Date(clock.now() - KEPT_MS)}`);
+
+/** A stored file cannot be searched for one student, so an erasure drops those of everyone who may import into the student's organisation. */
+export const dropSpreadsheetsOf = (orgId) =>
+  dropSpreadsheets(sql`created_by in (select id from users where org_id = ${orgId} or 'all_orgs' = any(permissions))`);

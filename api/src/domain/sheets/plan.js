@@ -16,7 +16,7 @@ const workers = new Piscina({
 
 /** Reads a file under the given choices: its columns, its good rows in batches, and its bad rows. */
 export async function planImport(bytes, choices) {
-  if (workers.queueSize >= MOST_WAITING) throw new Refusal('unavailable', 'Other files are being read. Try again in a minute.');
+  if (workers.queueSize >= MOST_WAITING) throw new Refusal('rate_limited', 'Other files are being read. Try again in a minute.');
   const { refusal, ...plan } = await workers.run({ bytes, choices, now: clock.now() }).catch((error) => {
     if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     throw new Refusal('too_large', 'This file holds too many cells to read. Delete the columns and sheets that you do not need.');
@@ -36,6 +36,10 @@ const namedContactsOf = (lead) => contactsOf(lead).map((contact) => `${contact} 
 export async function* matchedBatches({ batches }, orgId) {
   const seen = new Set();
   const remember = (lead) => [...contactsOf(lead), ...namedContactsOf(lead)].forEach((key) => seen.add(key));
+  // An export from before a merge still lists the record that was merged away.
+  const mergedAway = await rows(sql`select m.name_key, m.phone, m.email from leads m join leads survivor on survivor.id = m.merged_into
+    where m.org_id = ${orgId} and survivor.deleted_at is null`);
+  for (const key of mergedAway.flatMap(namedContactsOf)) seen.add(key);
   for (const text of batches) {
     const batch = JSON.parse(text);
     const storedBy = (field) => sql`select name_key, phone, email from leads

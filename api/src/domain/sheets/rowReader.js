@@ -1,4 +1,16 @@
-import { DAY_MS, issuesByField, leadKeys, leadSchema, LEVELS, LIMITS, longText, matchKey, optional, withoutInvisibleMarks } from '#rules';
+import {
+  DAY_MS,
+  issuesByField,
+  leadKeys,
+  leadSchema,
+  LEVELS,
+  LIMITS,
+  longText,
+  matchKey,
+  mayLackPlus,
+  optional,
+  withoutInvisibleMarks,
+} from '#rules';
 import { instantOn } from './dates.js';
 
 export const DATE_FIELDS = ['date_of_birth', 'consent_on', 'created_at'];
@@ -14,6 +26,7 @@ const ANSWERS = { yes: true, y: true, true: true, 1: true, no: false, n: false, 
 // Free text is kept as written, but where a dash could only be an error it means that there is no value.
 const CHECKED_FIELDS = [...DATE_FIELDS, ...PHONE_FIELDS, 'email', 'level', 'consent'];
 const NOTHING = /^(-+|—|–|#?n\/?a|null|none|nil)$/i;
+const TYPE_AS_TEXT = 'Format the column as text and type it again.';
 const noteSchema = optional(longText());
 
 export function cellValue(cell = '') {
@@ -32,16 +45,18 @@ function splitName({ full_name, first_name, last_name }) {
 }
 
 /** What a spreadsheet has destroyed cannot be told from what is left. */
-function lostInformation(field, text) {
+function lostInformation(field, text, country) {
   if (/\ufffd|^\?{2,}/.test(text)) return 'Some letters were lost when the file was saved. Save it as XLSX or as CSV UTF-8.';
-  if (PHONE_FIELDS.includes(field) && /^[\d.,]+e\+?\d+$/i.test(text))
-    return 'The spreadsheet rounded this number. Format the column as text and type it again.';
+  if (!PHONE_FIELDS.includes(field)) return null;
+  if (/^[\d.,]+e\+?\d+$/i.test(text)) return `The spreadsheet rounded this number. ${TYPE_AS_TEXT}`;
+  if (/^-\d+$/.test(text)) return `The spreadsheet took this number for a sum. ${TYPE_AS_TEXT}`;
+  if (mayLackPlus(text.replace(/\.0$/, ''), country)) return `This looks like a foreign number that has lost its +. ${TYPE_AS_TEXT}`;
   return null;
 }
 
 /** Gives { value } as the Lead Form would take it, or { problem }. */
-function readCell(field, text, readDate, now) {
-  const lost = lostInformation(field, text);
+function readCell(field, text, { readDate, country, now }) {
+  const lost = lostInformation(field, text, country);
   if (lost) return { problem: lost };
   // Lead advertisements write "p:" before a number, and a sheet may show a number with a decimal point.
   if (PHONE_FIELDS.includes(field)) return { value: text.replace(/^(p:|tel:|')|\.0$/gi, '').replace(/^="(.*)"$/, '$1') };
@@ -71,7 +86,7 @@ export function rowReader({ headers, mapping, dateReaders, country, source, keep
         unmatched.push(`${header}: ${text}`);
         continue;
       }
-      const { value, problem } = readCell(field, text, dateReaders[index], now);
+      const { value, problem } = readCell(field, text, { readDate: dateReaders[index], country, now });
       if (problem) return { problem: `${header}: ${problem}` };
       [typed[field], columnOf[field]] = [value, header];
     }
