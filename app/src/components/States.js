@@ -20,8 +20,8 @@ export function LoadingState() {
   );
 }
 
-/** Says why there is nothing and what to do next. `action` is a Button's props. */
-export function EmptyState({ icon = Inbox, title, message, action }) {
+/** Says why there is nothing and what to do next. `action` and the quieter `secondary` are a Button's props. */
+export function EmptyState({ icon = Inbox, title, message, action, secondary }) {
   return (
     <Centre>
       <Halo>
@@ -34,6 +34,7 @@ export function EmptyState({ icon = Inbox, title, message, action }) {
         </Subline>
       )}
       {action && <Action compact {...action} />}
+      {secondary && <Button compact variant="text" {...secondary} />}
     </Centre>
   );
 }

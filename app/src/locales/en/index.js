@@ -22,6 +22,7 @@ export { default as notifications } from './notifications.json';
 export { default as permissions } from './permissions.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
+export { default as sheets } from './sheets.json';
 export { default as snapshot } from './snapshot.json';
 export { default as student } from './student.json';
 export { default as tasks } from './tasks.json';

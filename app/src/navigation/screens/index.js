@@ -8,5 +8,6 @@ export { leadScreens } from './leads';
 export { noteScreens } from './notes';
 export { notificationScreens } from './notifications';
 export { settingsScreens } from './settings';
+export { sheetScreens } from './sheets';
 export { taskScreens } from './tasks';
 export { unsentScreens } from './unsent';

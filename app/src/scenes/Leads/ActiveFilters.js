@@ -15,17 +15,23 @@ const NAME_OF = {
   org_id: (id, counsellors) => counsellors.find((counsellor) => counsellor.org_id === id)?.org_name,
 };
 
+/** Gives the function that puts one of the `filters` into words, by its key. */
+export function useFilterWords(filters) {
+  const counsellors = useCounsellorChoices({ enabled: Boolean(filters.owner || filters.org_id) }).query.items;
+  return (key) => filterInWords(key, NAME_OF[key] ? NAME_OF[key](filters[key], counsellors) : filters[key]);
+}
+
 /** A chip for each filter in force, whoever set it, that takes it off when tapped. */
 export function ActiveFilters() {
   const { t } = useTranslation('leads');
   const { gutter } = useTheme();
   const { filters, changeFilters } = useLeadFilters();
-  const counsellors = useCounsellorChoices({ enabled: Boolean(filters.owner || filters.org_id) }).query.items;
+  const wordsOf = useFilterWords(filters);
   const keys = [...activeFilters(filters), ...(filters.sort ? ['sort'] : [])];
   if (keys.length === 0) return null;
 
   const chip = (key) => {
-    const words = filterInWords(key, NAME_OF[key] ? NAME_OF[key](filters[key], counsellors) : filters[key]);
+    const words = wordsOf(key);
     return <ChoiceChip key={key} icon={X} label={words} aria-label={t('active.remove', { words })} onPress={() => changeFilters({ [key]: null })} />;
   };
   return (

@@ -22,10 +22,17 @@ import { useSelection } from './useSelection';
 
 function useEmptyState(canEdit, addLead) {
   const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const { user } = useSession();
   const { filters, setFilters } = useLeadFilters();
   const isFiltered = activeFilters(filters).length > 0;
   if (!isFiltered && !filters.q) {
-    return { icon: Users, title: t(canEdit ? 'empty.none' : 'empty.noneToRead'), action: canEdit && { label: t('empty.add'), onPress: addLead } };
+    return {
+      icon: Users,
+      title: t(canEdit ? 'empty.none' : 'empty.noneToRead'),
+      action: canEdit && { label: t('empty.add'), onPress: addLead },
+      secondary: can(user, 'import_leads') && { label: t('sheets:menu.import'), onPress: () => navigation.navigate('Imports') },
+    };
   }
   return {
     icon: SearchX,
