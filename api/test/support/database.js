@@ -3,9 +3,13 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import pg from 'pg';
 import { closeDatabase, database, openDatabase } from '../../src/db/connection.js';
 import { migrate, MIGRATIONS_FOLDER } from '../../src/db/migrate.js';
+
+// Optimising PGlite's WebAssembly costs more processor time than a test file wins back.
+setFlagsFromString('--liftoff-only');
 
 /** A PostgreSQL server on which tests may create databases. Without it they use the embedded one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
