@@ -16,16 +16,26 @@ function dateFormat(zone) {
   return dateFormats.get(timeZone);
 }
 
+// Intl takes no fixed offset before Node 22.
+const FIXED_OFFSET = /^(?:z|(?:utc|gmt)?([+-])(0\d|1[0-4])(?::?(00|15|30|45))?)$/i;
+
+function dateIn(zone, time) {
+  const [isFixed, sign, hours = 0, minutes = 0] = FIXED_OFFSET.exec(zone) ?? [];
+  if (!isFixed) return dateFormat(zone).format(time);
+  return dateFormat('UTC').format(time + (sign === '-' ? -1 : 1) * (hours * 60 + Number(minutes)) * 60 * 1000);
+}
+
+/** A zone's name, or an offset like +05:30. */
 export function isTimeZone(zone) {
   try {
-    return Boolean(dateFormat(zone));
+    return Boolean(dateIn(zone, 0));
   } catch {
     return false;
   }
 }
 
 /** The calendar date at an instant. Without a zone it is the device's own. */
-export const localDate = (time, zone) => (zone ? dateFormat(zone).format(millis(time)) : dayjs(time).format(DATE));
+export const localDate = (time, zone) => (zone ? dateIn(zone, millis(time)) : dayjs(time).format(DATE));
 
 /** The instant at which today ends. Every zone's dates change on a quarter hour, within 27 hours. */
 export function nextMidnight(now, zone) {

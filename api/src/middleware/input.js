@@ -16,15 +16,24 @@ export const editFields = { was: z.record(z.string(), earlierValue(), 'Send the 
 export const unchangeable = (...fields) =>
   Object.fromEntries(fields.map((field) => [field, z.never('An edit cannot change this field.').optional()]));
 
-const BAD_ZONE = 'Name a time zone, like Asia/Kolkata.';
-export const zoneField = { tz: z.string(BAD_ZONE).refine(isTimeZone, BAD_ZONE).default('UTC') };
+const BAD_ZONE = 'Name a time zone, like Asia/Kolkata or +05:30.';
+// In a query string a bare plus arrives as a space.
+export const zoneField = {
+  tz: z
+    .string(BAD_ZONE)
+    .overwrite((zone) => zone.replace(/ (?=\d)/, '+'))
+    .refine(isTimeZone, BAD_ZONE)
+    .default('UTC'),
+};
+
+const withoutBlanks = (query) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
 /** Checks the path, the query and the body against a route's schemas. What a schema does not name never reaches the route. */
 export const checkInput = (route) => (request, _response, next) => {
   if (request.params.id !== undefined && !id.safeParse(request.params.id).success) throw notAvailable();
   request.input = {
     id: request.params.id?.toLowerCase(),
-    query: route.query && parseOrRefuse(route.query, request.query),
+    query: route.query && parseOrRefuse(route.query, withoutBlanks(request.query)),
     body: route.body && parseOrRefuse(route.body, request.body ?? {}),
   };
   next();

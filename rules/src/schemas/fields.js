@@ -3,6 +3,7 @@ import isEmail from 'validator/lib/isEmail.js';
 import { z } from 'zod';
 import { normalisePhone, phoneExample } from '../phone.js';
 import { withoutInvisibleMarks } from '../text.js';
+import { millis } from '../time.js';
 import { LIMITS } from '../vocabulary.js';
 
 // PostgreSQL cannot store NUL, and would turn half a surrogate pair into another character.
@@ -58,11 +59,24 @@ export const calendarDate = (missing = 'Choose a date.') =>
     .date(whenMissing(missing, 'Enter a date like 2027-03-01.'))
     .refine((date) => date >= EARLIEST && date < LATEST, 'Enter a date between 1900 and 2199.');
 
+// ISO 8601 lets the seconds, and an offset's colon or minutes, be left out. In a query string a bare plus arrives as a space.
+const SHORTENED_TIME = /^(.{10}T\d\d:\d\d)(:[\d.]+)?(?:Z|([+ -]\d\d)(?::?(\d\d))?)$/;
+
+const timeInFull = (time) =>
+  time.replace(
+    SHORTENED_TIME,
+    (_all, start, seconds = ':00', hours = '+00', minutes = '00') => `${start}${seconds}${hours.replace(' ', '+')}:${minutes}`
+  );
+
+const BAD_TIME = 'Enter a time like 2027-03-01T09:00:00Z.';
+
 /** Takes ISO 8601 with an offset, and gives the same instant in UTC. */
 export const instant = (missing = 'Choose a date and time.') =>
-  z.iso
-    .datetime({ offset: true, ...whenMissing(missing, 'Enter a time like 2027-03-01T09:00:00Z.') })
-    .refine((time) => time >= EARLIEST && time < LATEST, 'Enter a time between 1900 and 2199.')
+  z
+    .string(whenMissing(missing, BAD_TIME))
+    .overwrite(timeInFull)
+    .check(z.iso.datetime({ offset: true, ...whenMissing(missing, BAD_TIME) }))
+    .refine((time) => millis(time) >= millis(EARLIEST) && millis(time) < millis(LATEST), 'Enter a time between 1900 and 2199.')
     .transform((time) => new Date(time).toISOString());
 
 export const typedPassword = (missing = 'Enter your password.') =>

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { inputsOf } from '../../scripts/openapi/describe.js';
+import { routes } from '../src/controllers/index.js';
+import { addTask } from './support/records.js';
+import { assertRefused, idsOf, sampleSuite } from './support/suite.js';
+
+// Requests as a client that is not our app would write them.
+
+const as = sampleSuite();
+
+test('a time is the same instant in each ISO 8601 spelling with an offset, and is refused without one', async () => {
+  const spellings = ['04:30Z', '10:00+05:30', '10:00:00+0530', '09:30:00+05', '01:00-03:30', '04:30:00.000123+00:00'];
+  for (const time of spellings) {
+    assert.equal((await addTask(as.colleague, null, { due_at: `2027-01-12T${time}` })).due_at, '2027-01-12T04:30:00.000Z', time);
+  }
+  for (const due_at of ['2027-01-12T04:30', '2027-01-12', '2027-02-30T04:30Z', '2027-01-12T04:30+5', '2199-12-31T23:00-05:00', 5]) {
+    await assertRefused(as.colleague.post('/tasks', { title: 'Call', due_at }), 'invalid', 'due_at');
+  }
+});
+
+test('a zone may be an offset, and its plus need not be escaped', async () => {
+  as.workspace.setClock('2027-01-11T19:00Z');
+  const { id } = await addTask(as.newcomer, null, { due_at: '2027-01-12T04:30Z' });
+  const today = async (tz) => idsOf(await as.newcomer.must.get(`/tasks?group=today&tz=${tz}`));
+  for (const tz of ['+05:30', '%2B05:30', '+0530', 'UTC+05:30', '-05:00', 'Etc/GMT+5']) assert.deepEqual(await today(tz), [id], tz);
+  for (const tz of ['Z', '+04:45', '-04']) assert.deepEqual(await today(tz), [], tz);
+  await assertRefused(as.newcomer.get('/home?tz=+25:00'), 'invalid', 'tz');
+  await as.newcomer.must.get('/notifications?since=2027-01-12T10:00:00+05:30');
+});
+
+test('a query field left blank is as good as absent', async () => {
+  for (const route of routes.filter(({ query, path }) => query && !path.includes(':id'))) {
+    const client = route.access === 'counsel' ? as.counsellor : as.admin;
+    const blanks = Object.keys(inputsOf(route).query.properties).map((field) => `${field}=`);
+    const [bare, blank] = [await client.get(route.path), await client.get(`${route.path}?${blanks.join('&')}`)];
+    assert.deepEqual([blank.status, blank.fields], [bare.status, bare.fields], route.path);
+  }
+});
