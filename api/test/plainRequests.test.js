@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inputsOf } from '../../scripts/openapi/describe.js';
 import { routes } from '../src/controllers/index.js';
-import { addTask } from './support/records.js';
+import { addDocument } from './support/documents.js';
+import { addApplication, addEntry, addLead, addNote, addTask } from './support/records.js';
 import { assertRefused, idsOf, sampleSuite } from './support/suite.js';
 
 // Requests as a client that is not our app would write them.
@@ -35,5 +36,32 @@ test('a query field left blank is as good as absent', async () => {
     const blanks = Object.keys(inputsOf(route).query.properties).map((field) => `${field}=`);
     const [bare, blank] = [await client.get(route.path), await client.get(`${route.path}?${blanks.join('&')}`)];
     assert.deepEqual([blank.status, blank.fields], [bare.status, bare.fields], route.path);
+  }
+});
+
+test('an edit may send the whole record back, but not with another value for a fixed field', async () => {
+  const { counsellor, institution, admin } = as;
+  const lead = await addLead(counsellor);
+  const application = await addApplication(counsellor, lead);
+  const shared = await institution.must.post('/notes', { application_id: application.id, body: 'Received' });
+  const organisation = await admin.must.post('/organisations', { name: 'Invented Agency', type: 'agency' });
+  const edits = [
+    [counsellor, '/leads', lead, 'city', { status: 'qualified' }],
+    [counsellor, '/applications', application, 'programme', { stage: 'submitted' }],
+    [counsellor, '/tasks', await addTask(counsellor, lead), 'title', { assignee_id: as.senior.id }],
+    [counsellor, '/notes', await addNote(counsellor, lead), 'body', { application_id: application.id }],
+    [institution, '/notes', shared, 'body', { application_id: null }],
+    [counsellor, '/conversation-entries', await addEntry(counsellor, lead), 'body', { lead_id: application.id }],
+    [counsellor, '/documents', await addDocument(counsellor, lead), 'name', { mime: 'text/html' }],
+    [admin, '/organisations', organisation, 'name', { type: 'operator' }],
+    [admin, '/accounts', as.pending.user, 'full_name', { email: 'other@example.com' }],
+    [admin, '/accounts', as.senior.user, 'full_name', { status: 'pending' }],
+    [as.colleague, '/me', as.colleague.user, 'full_name', { permissions: ['org_leads'] }],
+  ];
+  for (const [client, resource, record, field, fixed] of edits) {
+    const path = resource === '/me' ? resource : `${resource}/${record.id}`;
+    const edit = { ...record, [field]: 'Changed', was: null };
+    await assertRefused(client.patch(path, { ...edit, ...fixed }), 'invalid', Object.keys(fixed)[0]);
+    assert.equal((await client.must.patch(path, edit))[field], 'Changed', path);
   }
 });

@@ -59,7 +59,7 @@ export const leadRoutes = [
     path: '/leads/:id',
     summary: "Edit a lead's profile",
     access: 'work_leads',
-    body: z.looseObject({ ...editFields, ...unchangeable('status', 'owner_id', 'org_id', 'engagement_score') }),
+    body: z.looseObject({ ...editFields, ...unchangeable('status', 'owner_id', 'org_id') }),
     alsoTakes: leadChangesSchema(),
     handle: async ({ user, id, body }) => ({ data: await editLead(user, id, body) }),
   },

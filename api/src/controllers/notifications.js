@@ -25,7 +25,7 @@ export const notificationRoutes = [
     path: '/notifications/:id',
     summary: 'Mark an item as read or unread',
     access: 'signed_in',
-    body: z.object({ read: flag() }),
+    body: z.object({ read: flag().default(true) }),
     handle: async ({ user, id, body }) => ({ data: await markRead(user, id, body.read) }),
   },
 ];

@@ -1,6 +1,7 @@
 import express from 'express';
 import { z } from 'zod';
 import { earlierValue, isTimeZone, LIMITS, optional, recordId } from '#rules';
+import { Echo } from '../domain/edits.js';
 import { notAvailable, parseOrRefuse } from '../refusal.js';
 
 const id = recordId();
@@ -10,11 +11,15 @@ export const readJson = express.json({ limit: LIMITS.jsonBytes, type: () => true
 
 /** The fields that every create and every edit take besides their own. */
 export const createFields = { id: optional(recordId()) };
-export const editFields = { was: z.record(z.string(), earlierValue(), 'Send the earlier values as an object.').optional() };
+export const editFields = { was: z.record(z.string(), earlierValue(), 'Send the earlier values as an object.').nullish() };
 
-/** For fields that an edit must refuse rather than pass over, lest the sender believe that they changed. */
-export const unchangeable = (...fields) =>
-  Object.fromEntries(fields.map((field) => [field, z.never('An edit cannot change this field.').optional()]));
+const echo = earlierValue()
+  .transform((value) => new Echo(value))
+  .optional()
+  .describe('An edit may repeat this field, but cannot change it.');
+
+/** For fields that an edit may send only as they are. `editedFields` holds it to that. */
+export const unchangeable = (...fields) => Object.fromEntries(fields.map((field) => [field, echo]));
 
 const BAD_ZONE = 'Name a time zone, like Asia/Kolkata or +05:30.';
 // In a query string a bare plus arrives as a space.

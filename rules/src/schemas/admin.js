@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PERMISSIONS } from '../permissions.js';
 import { PHONE_COUNTRIES } from '../phone.js';
-import { ORGANISATION_TYPES, ROLES } from '../vocabulary.js';
+import { ACCOUNT_STATUSES, ORGANISATION_TYPES, ROLES } from '../vocabulary.js';
 import { choice, emailAddress, optional, recordId, shortText } from './fields.js';
 
 const permissionList = () => z.array(choice(Object.keys(PERMISSIONS)), 'List the permissions.').overwrite((listed) => [...new Set(listed)]);
@@ -16,7 +16,7 @@ export const accountSchema = z.object({
 
 export const accountChangesSchema = accountSchema
   .pick({ full_name: true, role: true, permissions: true })
-  .extend({ status: choice(['active', 'deactivated']), successor_id: optional(recordId()) })
+  .extend({ status: choice(ACCOUNT_STATUSES), successor_id: optional(recordId()) })
   .partial();
 
 const BAD_COUNTRY = 'Give the country as two letters, like IN or GB.';

@@ -56,6 +56,7 @@ export async function changeAccount(user, id, { successor_id, ...edit }) {
   const before = await readAccount(admin, id);
   const startsAfresh = edit.role && edit.role !== before.role && !edit.permissions;
   const changes = editedFields(before, startsAfresh ? { ...edit, permissions: [] } : edit);
+  if (changes.status && !['active', 'deactivated'].includes(changes.status)) throw invalid({ status: 'Choose one of: active, deactivated.' });
   const after = { ...before, ...changes };
 
   const onlyOwnName = id === admin.id && !successor_id && Object.keys(changes).every((field) => field === 'full_name');

@@ -61,7 +61,7 @@ export function createNote(user, { id, body, ...place }) {
 
 export async function editNote(user, id, edit) {
   const { lead, record } = await lockOwnNote(user, id);
-  const changes = editedFields(record, edit);
+  const changes = editedFields(shownTo(user)(record.get()), edit);
   if (changes.body) await record.update({ ...changes, edited_at: clock.now() });
   await refreshLeads([lead.id]);
   return view(user, id);

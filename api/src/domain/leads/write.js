@@ -4,7 +4,7 @@ import { Application, Lead, LeadEvent, Organisation } from '../../models/index.j
 import { forbidden, invalid, notAllowed, parseOrRefuse } from '../../refusal.js';
 import { auditLead } from '../audit.js';
 import { createOnce } from '../createOnce.js';
-import { editedFields } from '../edits.js';
+import { editedFields, refuseFalseEchoes } from '../edits.js';
 import { notify } from '../notifications.js';
 import { readFile } from './file.js';
 import { lockLead } from './find.js';
@@ -45,6 +45,7 @@ export function createLead(user, { id, owner_id, ...typed }) {
 
 export async function editLead(user, id, { was, ...typed }) {
   const lead = await lockLead(user, id);
+  refuseFalseEchoes(lead, typed);
   const { default_country } = await Organisation.findByPk(lead.org_id);
   const profile = await Lead.findByPk(lead.id);
   await saveProfile(profile, editedFields(profile, { was, ...parseOrRefuse(leadChangesSchema(default_country), typed) }));
