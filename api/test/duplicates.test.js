@@ -68,3 +68,25 @@ test('two opposite merges at once leave one lead with everything', async () => {
   const [first, second] = [await as.counsellor.must.get(`/leads/${one.id}`), await as.counsellor.must.get(`/leads/${other.id}`)];
   assert.deepEqual([first.id, first.notes.length], [second.id, 2]);
 });
+
+test('an old link to a duplicate does not merge its survivor away', async () => {
+  const [gone, survivor, third] = [await addLead(as.counsellor), await addLead(as.counsellor), await addLead(as.counsellor)];
+  assert.ok((await merge(as.counsellor, survivor, gone)).ok);
+  await assertRefused(merge(as.counsellor, third, gone), 'not_allowed');
+  assert.equal((await as.counsellor.must.get(`/leads/${survivor.id}`)).id, survivor.id);
+});
+
+test('a merge keeps a consent and its date together, and the other pair in the history', async () => {
+  const [given, withheld] = [{ consent: true, consent_on: '2026-05-01' }, { consent: false }];
+  for (const [own, other, take, kept, not_picked] of [
+    [withheld, given, [], [false, null], given],
+    [withheld, given, ['consent'], [true, '2026-05-01'], withheld],
+    [given, withheld, ['consent'], [false, null], given],
+  ]) {
+    const survivor = await addLead(as.counsellor, own);
+    const { data } = await merge(as.counsellor, survivor, await addLead(as.counsellor, { ...other, phone: survivor.phone }), { take });
+    assert.deepEqual([data.consent, data.consent_on], kept);
+    const { details } = (await as.counsellor.all(`/leads/${survivor.id}/history`)).find(({ kind }) => kind === 'merge');
+    assert.deepEqual(details.not_picked, not_picked);
+  }
+});

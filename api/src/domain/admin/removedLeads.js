@@ -6,7 +6,7 @@ import { Lead } from '../../models/index.js';
 import { notAllowed, notAvailable } from '../../refusal.js';
 import { auditLead } from '../audit.js';
 import { readFile } from '../leads/file.js';
-import { resolveLead } from '../leads/find.js';
+import { refuseOldLink, resolveLead } from '../leads/find.js';
 import { LEAD_ROW, searchConditions } from '../leads/list.js';
 import { refreshLeads } from '../leads/scoring.js';
 import { recordLeadEvent } from '../leads/write.js';
@@ -27,11 +27,11 @@ export function listRemovedLeads(admin, { q, ...paging }) {
   return page({ select: SELECT, where, order: LAST_REMOVED_FIRST }, paging);
 }
 
-/** Holds a lead in the admin's reach, removed or not. An old link to a duplicate must not act on the survivor. */
+/** Holds a lead in the admin's reach, removed or not. */
 export async function lockAnyLead(admin, id) {
   const lead = await resolveLead(id, { lock: true });
   if (!lead || !covers(leadScope(admin), lead)) throw notAvailable();
-  if (lead.id !== id) throw notAllowed('This lead was merged into another. Open that one instead.');
+  refuseOldLink(lead, id);
   return lead;
 }
 

@@ -1,6 +1,6 @@
 import { firstRow, PREPARED, raw, sql } from '../../db/query.js';
 import { RemovedRecord } from '../../models/index.js';
-import { notAvailable, removed } from '../../refusal.js';
+import { notAllowed, notAvailable, removed } from '../../refusal.js';
 import { covers, leadScope } from '../visibility.js';
 
 /** The few columns that rules ask about, following a merge to its survivor. It checks nobody's access. */
@@ -40,4 +40,9 @@ export async function findInFile(user, model, id, { lock = false } = {}) {
 export async function removeFromFile(record, trace = {}) {
   await RemovedRecord.upsert({ id: record.id, lead_id: record.lead_id, ...trace });
   await record.destroy();
+}
+
+/** An old link to a duplicate opens the survivor, but must not delete it, erase it or merge it away. */
+export function refuseOldLink(lead, id) {
+  if (lead.id !== id) throw notAllowed('This lead was merged into another. Open that one instead.');
 }

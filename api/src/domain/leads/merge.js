@@ -5,20 +5,22 @@ import { Lead } from '../../models/index.js';
 import { forbidden, invalid, notAllowed } from '../../refusal.js';
 import { auditLead } from '../audit.js';
 import { readFile } from './file.js';
-import { lockLead } from './find.js';
+import { lockLead, refuseOldLink } from './find.js';
 import { refreshLeads } from './scoring.js';
-import { recordLeadEvent, saveProfile } from './write.js';
+import { recordLeadEvent } from './write.js';
 
 const FILE_TABLES = ['applications', 'tasks', 'notes', 'conversation_entries', 'documents', 'lead_events', 'removed_records', 'notifications'];
 
 /** Without a choice the survivor keeps its own values and fills its blanks from the duplicate. */
 function pickValues(survivor, duplicate, take) {
+  const isTaken = (field) => duplicate[field] !== null && (take.includes(field) || survivor[field] === null);
+  // Where only one of them consented, the date goes with the answer that is kept.
+  const deciding = (field) => (field === 'consent_on' && survivor.consent !== duplicate.consent ? 'consent' : field);
   const [picked, not_picked] = [{}, {}];
-  for (const field of LEAD_FIELDS.filter((field) => duplicate[field] !== null && duplicate[field] !== survivor[field])) {
-    const fromDuplicate = take.includes(field) || survivor[field] === null;
-    if (fromDuplicate) picked[field] = duplicate[field];
-    const loser = fromDuplicate ? survivor[field] : duplicate[field];
-    if (loser !== null) not_picked[field] = loser;
+  for (const field of LEAD_FIELDS.filter((field) => duplicate[field] !== survivor[field])) {
+    const [winner, loser] = isTaken(deciding(field)) ? [duplicate, survivor] : [survivor, duplicate];
+    picked[field] = winner[field];
+    if (loser[field] !== null) not_picked[field] = loser[field];
   }
   return { picked, not_picked };
 }
@@ -41,13 +43,14 @@ export async function mergeLeads(user, id, { duplicate_id, take = [] }) {
   for (const leadId of [id, duplicate_id].sort()) locked[leadId] = await lockLead(user, leadId);
   const [survivor, duplicate] = [await Lead.findByPk(locked[id].id), await Lead.findByPk(locked[duplicate_id].id)];
   if (survivor.id === duplicate.id) return readFile(user, survivor.id);
+  refuseOldLink(duplicate, duplicate_id);
   if (survivor.org_id !== duplicate.org_id) throw notAllowed('Only leads of one organisation can be merged.');
   if (!mayDeleteLead(user, duplicate)) throw forbidden('Only the owner of the duplicate or an administrator can merge it away.');
 
   const { picked, not_picked } = pickValues(survivor, duplicate, take);
   const status = furthestStatus(survivor.status, duplicate.status);
   await recordLeadEvent(user, survivor.id, 'merge', { duplicate_name: fullName(duplicate), not_picked, from: survivor.status, to: status });
-  await saveProfile(survivor, { ...picked, status });
+  await survivor.update({ ...picked, status });
   await moveFile(duplicate, survivor);
   await auditLead(user, 'lead_merged', survivor, { duplicate_id: duplicate.id });
   await refreshLeads([survivor.id, duplicate.id]);

@@ -7,7 +7,7 @@ import { createOnce } from '../createOnce.js';
 import { editedFields, refuseFalseEchoes } from '../edits.js';
 import { notify } from '../notifications.js';
 import { readFile } from './file.js';
-import { lockLead } from './find.js';
+import { lockLead, refuseOldLink } from './find.js';
 import { chooseOwner } from './owners.js';
 import { refreshLeads } from './scoring.js';
 
@@ -15,7 +15,7 @@ export const recordLeadEvent = (user, leadId, kind, details) =>
   LeadEvent.create({ lead_id: leadId, kind, details, by_user: user.id }, { returning: false });
 
 /** Saves changed fields, keeping the rules that span several of them. */
-export function saveProfile(profile, changes) {
+function saveProfile(profile, changes) {
   profile.set(changes);
   if (!profile.email && !profile.phone) throw invalid({ phone: NEEDS_CONTACT, email: NEEDS_CONTACT });
   if (profile.changed('consent') && !changes.consent_on) profile.consent_on = profile.consent ? localDate(clock.now(), 'UTC') : null;
@@ -68,8 +68,7 @@ export async function changeStatus(user, id, status) {
 
 export async function deleteLead(user, id) {
   const lead = await lockLead(user, id);
-  // An old link to a duplicate opens the survivor, but must not delete it.
-  if (lead.id !== id) throw notAllowed('This lead was merged into another. Open that one to delete it.');
+  refuseOldLink(lead, id);
   if (!mayDeleteLead(user, lead)) throw forbidden('Only its owner or an administrator can delete a lead.');
   await Lead.update({ deleted_at: clock.now() }, { where: { id } });
   await recordLeadEvent(user, id, 'removed');
