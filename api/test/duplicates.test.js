@@ -90,3 +90,9 @@ test('a merge keeps a consent and its date together, and the other pair in the h
     assert.deepEqual(details.not_picked, not_picked);
   }
 });
+
+test("a number being typed is read in the lead's country, whoever types it", async () => {
+  const [stored, edited] = [await addLead(as.counsellor, { phone: '+919822200022' }), await addLead(as.counsellor)];
+  const matches = await as.admin.must.post('/leads/duplicate-check', { lead_id: edited.id, phone: '098222 00022' });
+  assert.deepEqual(idsOf(matches), [stored.id]);
+});

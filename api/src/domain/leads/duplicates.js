@@ -1,6 +1,6 @@
 import { leadChangesSchema } from '#rules';
 import { allOf, raw, rows, sql } from '../../db/query.js';
-import { Lead } from '../../models/index.js';
+import { Lead, Organisation } from '../../models/index.js';
 import { covers, leadScope } from '../visibility.js';
 import { findLead } from './find.js';
 import { LEAD_ROW } from './list.js';
@@ -30,7 +30,8 @@ export async function duplicatesOf(user, id) {
 /** For a form that is being filled: a phone or email that is not whole yet matches nothing. */
 export async function duplicatesOfTyped(user, { lead_id, owner_id, ...typed }) {
   const lead = lead_id && (await findLead(user, lead_id));
-  const { org_id, default_country = user.default_country } = lead || (await chooseOwner(user, owner_id));
+  const { org_id } = lead || (await chooseOwner(user, owner_id));
+  const { default_country } = await Organisation.findByPk(org_id);
   const whole = (field) => leadChangesSchema(default_country).safeParse({ [field]: typed[field] }).data?.[field] ?? null;
   return findMatches(user, { id: lead?.id, org_id, phone: whole('phone'), email: whole('email') });
 }
