@@ -9,16 +9,16 @@ import { lockAnyLead, restoreLimit } from './removedLeads.js';
 
 const SWEEP_BATCH = 50;
 
-/** Deleting the lead's row takes its whole file, its notifications and the records merged into it. The rest is found here by id. */
+/**
+ * Deleting the lead's row takes its whole file, its notifications and the records merged into it. The rest is found here by type and id,
+ * as a client chooses ids, and may give a task the id of someone else's record.
+ */
 async function erase(actor, lead) {
-  const records = await rows(sql`select id from leads where id = ${lead.id} or merged_into = ${lead.id}
-    union all select id from applications where lead_id = ${lead.id}
-    union all select id from tasks where lead_id = ${lead.id}
-    union all select id from removed_records where lead_id = ${lead.id}`);
-  const ids = records.map(({ id }) => id);
   // A reminder raised before its task was linked to the student does not carry the lead.
-  await rows(sql`delete from notifications where record_id = any(${ids})`);
-  await rows(sql`update audit_events set details = '{}' where record_id = any(${ids})`);
+  await rows(sql`delete from notifications where record_type = 'task' and record_id in (
+    select id from tasks where lead_id = ${lead.id} union all select id from removed_records where lead_id = ${lead.id})`);
+  await rows(sql`update audit_events set details = '{}' where record_type = 'lead' and record_id in (
+    select id from leads where id = ${lead.id} or merged_into = ${lead.id})`);
   await rows(sql`delete from leads where id = ${lead.id}`);
   await auditLead(actor, 'lead_erased', lead);
   announceLeads([lead]);
