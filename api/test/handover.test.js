@@ -75,6 +75,7 @@ test("a task on a colleague's lead never ends up with someone who cannot see it"
   for (const [act, holder] of [
     [(senior) => deactivate(senior, as.colleague), as.counsellor],
     [(senior) => deactivate(senior, as.senior), as.senior],
+    [(senior) => as.manager.patch(`/accounts/${senior.id}`, { status: 'deactivated' }), as.counsellor],
     [(senior) => as.manager.patch(`/accounts/${senior.id}`, { permissions: [] }), as.counsellor],
     [(senior) => as.manager.patch(`/accounts/${senior.id}`, { role: 'admin' }), as.counsellor],
   ]) {

@@ -69,6 +69,7 @@ export async function changeAccount(user, id, { successor_id, ...edit }) {
   await applyChanges(id, changes);
   await auditChanges(admin, before, changes);
   const handover = successor_id ? await moveCaseload(admin, after, successor_id, 'successor_id') : undefined;
-  if (changes.role || (changes.permissions && after.role === 'counsellor' && !holds(after, 'org_leads'))) await returnTasksToOwners(id);
+  const losesColleaguesLeads = changes.permissions && after.role === 'counsellor' && !holds(after, 'org_leads');
+  if (changes.role || changes.status === 'deactivated' || losesColleaguesLeads) await returnTasksToOwners(id);
   return { ...(await readAccount(admin, id)), handover };
 }
