@@ -65,3 +65,15 @@ test('an edit may send the whole record back, but not with another value for a f
     assert.equal((await client.must.patch(path, edit))[field], 'Changed', path);
   }
 });
+
+test('a create does not pass over a field that says where the record goes, or that it is done', async () => {
+  const [lead, other] = [await addLead(as.counsellor), await addLead(as.counsellor)];
+  const note = { application_id: (await addApplication(as.counsellor, lead)).id, body: 'Shared' };
+  await assertRefused(as.counsellor.post('/notes', { ...note, lead_id: other.id }), 'invalid', 'application_id');
+  await as.counsellor.must.post('/notes', { ...note, lead_id: lead.id });
+
+  const task = { title: 'Call', due_at: '2027-01-12T04:30Z', assignee_id: as.counsellor.id };
+  await assertRefused(as.manager.post('/tasks', task), 'invalid', 'assignee_id');
+  const made = await as.manager.must.post('/tasks', { ...task, lead_id: lead.id, done: true });
+  assert.deepEqual([made.assignee_id, made.done], [as.counsellor.id, true]);
+});

@@ -8,6 +8,8 @@ import { DONE } from './mount.js';
 
 const filters = { group: optional(choice(TASK_GROUPS)), lead_id: optional(recordId()), assignee: optional(recordId()), org_id: optional(recordId()) };
 
+const completionFields = { done: flag().optional(), done_at: optional(instant()) };
+
 export const taskRoutes = [
   {
     method: 'get',
@@ -22,7 +24,7 @@ export const taskRoutes = [
     path: '/tasks',
     summary: 'Add a task',
     access: 'work_leads',
-    body: taskSchema.extend(createFields),
+    body: taskSchema.extend({ ...createFields, ...completionFields, assignee_id: optional(recordId()) }),
     handle: ({ user, body }) => createTask(user, body),
   },
   {
@@ -37,7 +39,7 @@ export const taskRoutes = [
     path: '/tasks/:id',
     summary: 'Edit, complete or reopen a task',
     access: 'work_leads',
-    body: taskSchema.partial().extend({ ...editFields, ...unchangeable('assignee_id'), done: flag().optional(), done_at: optional(instant()) }),
+    body: taskSchema.partial().extend({ ...editFields, ...completionFields, ...unchangeable('assignee_id') }),
     handle: async ({ user, id, body }) => ({ data: await editTask(user, id, body) }),
   },
   {

@@ -16,9 +16,13 @@ const view = (user, id) => firstRow(sql`${NOTES} where n.id = ${id}`).then(shown
 
 /** A note is on an application, where its institution reads it, or else private to the file. */
 async function findPlace(user, { lead_id, application_id }, options) {
-  if (application_id) return findCase(user, application_id, options);
-  if (!lead_id) throw invalid({ lead_id: 'Name a lead or an application.' });
-  return { lead: await findLead(user, lead_id, options) };
+  if (!lead_id && !application_id) throw invalid({ lead_id: 'Name a lead or an application.' });
+  if (!application_id) return { lead: await findLead(user, lead_id, options) };
+  const found = await findCase(user, application_id, options);
+  // An institution is never told which lead a case belongs to.
+  const isChecked = lead_id && user.role !== 'institution';
+  if (isChecked && (await findLead(user, lead_id)).id !== found.lead.id) throw invalid({ application_id: "This is another student's application." });
+  return found;
 }
 
 async function findNote(user, id, options) {

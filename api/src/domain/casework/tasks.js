@@ -29,14 +29,16 @@ async function refreshLeadsOf(...leadIds) {
   if (linked.length) await refreshLeads(linked);
 }
 
-export function createTask(user, { id, lead_id, ...fields }) {
+export function createTask(user, { id, lead_id, assignee_id: wanted, done_at, ...fields }) {
   return createOnce(user, 'task', id, {
     async create(id) {
       const lead = lead_id && (await lockLead(user, lead_id));
       refusePastReminder(fields.remind_at);
       // An admin has no caseload, so their task on a student is for that student's counsellor.
       const assignee_id = lead && user.role === 'admin' ? lead.owner_id : user.id;
-      await Task.create({ ...fields, id, lead_id: lead?.id, assignee_id });
+      if (wanted && wanted !== assignee_id)
+        throw invalid({ assignee_id: "A task is its maker's own, or the student's counsellor's when an admin makes it." });
+      await Task.create({ ...fields, ...completion(user, fields.done, done_at), id, lead_id: lead?.id, assignee_id });
       await refreshLeadsOf(lead?.id);
       await notify(user, [assignee_id], { kind: 'assignment', title: (name) => `New task for ${name}`, record_type: 'task', record_id: id, lead });
     },
