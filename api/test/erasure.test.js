@@ -71,6 +71,16 @@ test('a late repeat of its create does not bring an erased student back', async 
   await assertRefused(as.counsellor.post('/leads', { id, first_name: 'Invented', phone }), 'not_available');
 });
 
+test("an erasure leaves the trail of another record whose id one of the student's tasks had", async () => {
+  const { id } = as.colleague;
+  await as.manager.must.patch(`/accounts/${id}`, { permissions: ['export_leads'] });
+  const lead = await addLead(as.counsellor);
+  await addTask(as.counsellor, lead, { id });
+  await as.manager.must.post(`/leads/${lead.id}/erase`);
+  const [{ details }] = await as.manager.must.get(`/audit-events?record_id=${id}&kind=permissions_changed`);
+  assert.deepEqual(details.granted, ['export_leads']);
+});
+
 test('a removed lead is listed, and is restored with its file', async () => {
   const lead = await addLead(as.counsellor, { first_name: 'Zoë', last_name: 'Restorable' });
   const [note, task] = [await addNote(as.counsellor, lead), await addTask(as.counsellor, lead)];
@@ -102,14 +112,4 @@ test('a removed lead is erased after 30 days, but a record merged into a living 
   await as.workspace.runJobs();
   assert.deepEqual(await placesHolding('Qqxlapsed'), []);
   assert.equal((await as.manager.must.get(`/leads/${merged.id}`)).id, survivor.id);
-});
-
-test("an erasure leaves the trail of another record whose id one of the student's tasks had", async () => {
-  const { id } = as.colleague;
-  await as.manager.must.patch(`/accounts/${id}`, { permissions: ['export_leads'] });
-  const lead = await addLead(as.counsellor);
-  await addTask(as.counsellor, lead, { id });
-  await as.manager.must.post(`/leads/${lead.id}/erase`);
-  const [{ details }] = await as.manager.must.get(`/audit-events?record_id=${id}&kind=permissions_changed`);
-  assert.deepEqual(details.granted, ['export_leads']);
 });

@@ -79,3 +79,10 @@ test('a deleted lead was removed for those who saw it, and never existed for oth
   assert.deepEqual(await as.colleague.get(`/leads/${id}`), await as.colleague.get(`/leads/${randomUUID()}`));
   assert.deepEqual(await as.counsellor.all('/leads?q=vanishing'), []);
 });
+
+test('a name whose characters fold into more than an index holds is saved and paged', async () => {
+  // The start has no repeats, so the database gives up compressing it.
+  const unlike = Array.from({ length: 345 }, (_, index) => String.fromCodePoint(0x4e00 + index * 59));
+  const { id } = await addLead(as.newcomer, { first_name: unlike.slice(0, 200).join(''), last_name: unlike.slice(200).join('') + 'ﷺ'.repeat(55) });
+  assert.ok((await as.newcomer.all('/leads?sort=name&limit=1')).some((lead) => lead.id === id));
+});

@@ -23,7 +23,10 @@ export function fold(text) {
 
 export const foldedWords = (text) => fold(text ?? '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
+// Folding can spell one character out as many, and an index holds no key past 2,700 bytes.
+const AS_MUCH_AS_FITS = /^.{0,500}/su;
+
 /** What two spellings of one place, source or intake have in common. Null for a blank value. */
-export const matchKey = (text) => foldedWords(text).join(' ') || text?.trim() || null;
+export const matchKey = (text) => foldedWords(text).join(' ').match(AS_MUCH_AS_FITS)[0] || text?.trim() || null;
 
 export const fullName = ({ first_name, last_name }) => (last_name ? `${first_name} ${last_name}` : first_name);
