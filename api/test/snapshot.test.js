@@ -28,13 +28,15 @@ test('a snapshot gives the stage, the missing documents, the last contact and th
     'Reply to the last message',
     'Ask for: transcript, test score, statement of purpose',
   ]);
+  assert.equal(snapshot.lead_id, lead.id);
   assert.deepEqual((await fileOf(lead)).snapshot, snapshot);
   assert.deepEqual(await as.manager.must.get(`/leads/${lead.id}/snapshot`), snapshot);
 });
 
 test('reading gives a snapshot before any was made, and stores nothing', async () => {
   const lead = await addLead(as.counsellor);
-  assert.equal(titlesOf(await as.counsellor.must.get(`/leads/${lead.id}/snapshot`))[0], 'Make first contact');
+  const snapshot = await as.counsellor.must.get(`/leads/${lead.id}/snapshot`);
+  assert.deepEqual([snapshot.lead_id, titlesOf(snapshot)[0]], [lead.id, 'Make first contact']);
   assert.equal((await fileOf(lead)).snapshot, null);
 });
 

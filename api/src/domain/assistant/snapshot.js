@@ -39,7 +39,9 @@ async function modelSnapshot(facts, tasks) {
 export async function readSnapshot(user, id, zone) {
   const file = await readFile(user, id);
   const now = clock.now();
-  return file.snapshot ?? { ...builtInSnapshot(snapshotFacts(file, now, zone), file.tasks), generated_at: now, file_changed: false };
+  return (
+    file.snapshot ?? { lead_id: file.id, ...builtInSnapshot(snapshotFacts(file, now, zone), file.tasks), generated_at: now, file_changed: false }
+  );
 }
 
 export async function refreshSnapshot(user, id, zone) {

@@ -27,7 +27,7 @@ const selectFiles = (pageRows) =>
     ${asArray(sql`${views.NOTES} where n.lead_id = l.id order by ${views.NOTE_ORDER.by} limit ${raw(`${pageRows + 1}`)}`)} as notes,
     ${asArray(sql`${views.ENTRIES} where c.lead_id = l.id order by ${views.ENTRY_ORDERS.newest.by} limit ${raw(`${pageRows + 1}`)}`)} as conversation,
     ${asArray(sql`${views.DOCUMENTS} where d.lead_id = l.id order by ${views.DOCUMENT_ORDER.by} limit ${raw(`${MOST_DOCUMENTS}`)}`)} as documents,
-    (select row_to_json(s) from (select summary, next_actions, basis, ${raw(iso('generated_at'))} from snapshots where lead_id = l.id) s) as snapshot,
+    (select row_to_json(s) from (select lead_id, summary, next_actions, basis, ${raw(iso('generated_at'))} from snapshots where lead_id = l.id) s) as snapshot,
     ${raw(`json_build_object('notes', ${countOf('notes')}, 'conversation', ${countOf('conversation_entries')}, 'tasks', ${countOf('tasks')})`)} as counts
     from leads l`.text
   );
