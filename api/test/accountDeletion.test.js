@@ -61,13 +61,19 @@ test('30 days on, the name and email are in no table, and what the person wrote 
   await as.workspace.runJobs();
   assert.deepEqual(await tablesHolding('Zzyzx'), ['notifications', 'snapshots', 'support_requests', 'users']);
 
-  as.workspace.setClock(inDays(30));
+  // With no score left to lapse, only the erasure can tell phones to fetch the file again.
+  as.workspace.setClock(inDays(20));
+  await as.workspace.runJobs();
+  const saved = await as.admin.must.get(`/leads/${lead.id}`);
+
+  as.workspace.setClock(inDays(10));
   await as.workspace.runJobs();
   for (const text of ['Zzyzx', 'Rohan', leaver.user.email, 'Zzprivate']) assert.deepEqual(await tablesHolding(text), [], text);
   await assertRefused(logIn(leaver), 'bad_credentials');
 
   const { admin, counsellor } = await as.workspace.signInAll('admin', 'counsellor');
   const file = await admin.must.get(`/leads/${lead.id}`);
+  assert.ok(file.revision > saved.revision);
   const authors = [file.owner_name, file.notes[0].author_name, file.conversation[0].author_name, file.documents[0].uploaded_by_name];
   assert.deepEqual([...authors, file.applications[0].stage_events[0].by_user_name], Array(5).fill('Former user'));
   const trail = await admin.all(`/audit-events?actor_id=${leaver.id}`);

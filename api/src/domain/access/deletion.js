@@ -7,7 +7,6 @@ import { notAllowed } from '../../refusal.js';
 import { voidOutgrownInvitations } from '../admin/invitations.js';
 import { returnTasksToOwners } from '../admin/reassign.js';
 import { auditAccount } from '../audit.js';
-import { refreshLeads } from '../leads/scoring.js';
 import { voidLinks } from './links.js';
 import { endSessions, readUser, readUsers } from './sessions.js';
 
@@ -36,24 +35,36 @@ export async function requestDeletion(user) {
   return readUser(user.id);
 }
 
-/** The server never writes staff names into text, but reminders and snapshots repeat titles that colleagues typed. */
+/** The server never writes staff names into text, but reminders and snapshots repeat titles that colleagues typed. Gives the leads changed. */
 async function eraseMentions({ org_id, full_name, email }) {
   const literal = (text) => text.replace(/[!-/:-@[-`{-~]/g, '\\$&');
   const mention = `(?<!\\w)(${literal(email)}|${literal(full_name)})(?!\\w)`;
   await rows(sql`update notifications set title = regexp_replace(title, ${mention}, ${FORMER_USER}, 'gi')
     where kind = 'reminder' and user_id in (select id from users where org_id = ${org_id}) and title ~* ${mention}`);
-  const dropped = await rows(sql`delete from snapshots s using leads l
+  return rows(sql`delete from snapshots s using leads l
     where l.id = s.lead_id and l.org_id = ${org_id} and s.summary || ' ' || s.next_actions::text ~* ${mention} returning l.id`);
-  if (dropped.length) await refreshLeads(dropped.map(({ id }) => id));
+}
+
+/** Files saved on phones hold the name, and are fetched again when their revision rises. */
+function raiseRevisions(userId, alsoLeads) {
+  return rows(sql`update leads set revision = revision + 1 where id in (
+    select unnest(${alsoLeads.map(({ id }) => id)}::uuid[])
+    union select id from leads where owner_id = ${userId}
+    union select lead_id from notes where author_id = ${userId}
+    union select lead_id from conversation_entries where author_id = ${userId}
+    union select lead_id from documents where uploaded_by = ${userId}
+    union select lead_id from tasks where assignee_id = ${userId}
+    union select a.lead_id from stage_events e join applications a on a.id = e.application_id where e.by_user = ${userId})`);
 }
 
 /** The row stays, because everything that the person authored points to it and takes its name from it. So does the audit trail. */
 async function erase(account) {
   const { id } = account;
-  await rows(sql`delete from notifications where user_id = ${id} or record_id in (select id from support_requests where user_id = ${id})`);
+  await rows(sql`delete from notifications where user_id = ${id}
+    or (record_type = 'support_request' and record_id in (select id from support_requests where user_id = ${id}))`);
   await rows(sql`delete from support_requests where user_id = ${id}`);
   await rows(sql`delete from tasks where assignee_id = ${id} and lead_id is null`);
-  await eraseMentions(account);
+  await raiseRevisions(id, await eraseMentions(account));
   await User.update({ full_name: FORMER_USER, email: null, password_hash: null, push_enabled: false, muted_kinds: [] }, { where: { id } });
   await auditAccount(null, 'account_erased', account);
 }
