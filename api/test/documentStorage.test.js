@@ -107,15 +107,20 @@ test('a form that ends early, has a second file or holds the wrong type leaves n
   await assertNothingKept();
 });
 
-test('an account deactivated during its upload adds nothing', async () => {
-  const senior = await workspace.signIn('senior');
-  const { request, body, answer } = await startUpload(senior, pdfOfSize(MB));
-  request.write(body.subarray(0, 4096));
-  await untilNewFiles(1);
-  await User.update({ status: 'deactivated' }, { where: { id: senior.id } });
-  request.end(body.subarray(4096));
-  assert.equal((await answer()).code, 'deactivated');
-  await assertNothingKept();
+test('an account that is deactivated or loses its permission during its upload adds nothing', async () => {
+  for (const [name, change, code] of [
+    ['senior', { status: 'deactivated' }, 'deactivated'],
+    ['manager', { permissions: ['view_leads'] }, 'forbidden'],
+  ]) {
+    const client = await workspace.signIn(name);
+    const { request, body, answer } = await startUpload(client, pdfOfSize(MB));
+    request.write(body.subarray(0, 4096));
+    await untilNewFiles(1);
+    await User.update(change, { where: { id: client.id } });
+    request.end(body.subarray(4096));
+    assert.equal((await answer()).code, code);
+    await assertNothingKept();
+  }
 });
 
 test('a full disk is told as such, keeps nothing, and the same upload works once there is room', async (t) => {

@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
-import { DOCUMENT_TOO_LARGE, documentFileName, documentReviewSchema, documentSchema, LIMITS, recordId } from '#rules';
+import { can, DOCUMENT_TOO_LARGE, documentFileName, documentReviewSchema, documentSchema, LIMITS, recordId } from '#rules';
 import { discardIfLoose, placeOf, storeFile } from '../adapters/files.js';
 import { pageFields } from '../db/paging.js';
 import { createDocument, deleteDocument, editDocument, listDocuments, openDocument, readDocument } from '../domain/casework/documents.js';
@@ -10,7 +10,7 @@ import { logFailure } from '../log.js';
 import { createFields, editFields, unchangeable } from '../middleware/input.js';
 import { requireSession } from '../middleware/session.js';
 import { receiveUpload } from '../middleware/upload.js';
-import { parseOrRefuse, Refusal } from '../refusal.js';
+import { forbidden, parseOrRefuse, Refusal } from '../refusal.js';
 import { DONE, streamToClient } from './mount.js';
 
 const uploadFields = documentSchema.extend({ ...createFields, lead_id: recordId('Name the student, in a field before the file.') });
@@ -29,6 +29,7 @@ async function uploadDocument({ user, request, response }) {
     });
     // An upload can take minutes, in which the account may have changed.
     await requireSession(request, response, () => {});
+    if (!can(request.user, 'work_leads')) throw forbidden();
     const fields = parseOrRefuse(uploadFields, { ...request.body, name: request.body.name || fileName });
     return await createDocument(request.user, fields, stored);
   } finally {
