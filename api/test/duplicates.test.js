@@ -82,6 +82,7 @@ test('a merge keeps a consent and its date together, and the other pair in the h
     [withheld, given, [], [false, null], given],
     [withheld, given, ['consent'], [true, '2026-05-01'], withheld],
     [given, withheld, ['consent'], [false, null], given],
+    [withheld, given, ['consent_on'], [false, '2026-05-01'], { consent: true }],
   ]) {
     const survivor = await addLead(as.counsellor, own);
     const { data } = await merge(as.counsellor, survivor, await addLead(as.counsellor, { ...other, phone: survivor.phone }), { take });

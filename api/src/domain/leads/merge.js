@@ -14,8 +14,8 @@ const FILE_TABLES = ['applications', 'tasks', 'notes', 'conversation_entries', '
 /** Without a choice the survivor keeps its own values and fills its blanks from the duplicate. */
 function pickValues(survivor, duplicate, take) {
   const isTaken = (field) => duplicate[field] !== null && (take.includes(field) || survivor[field] === null);
-  // Where only one of them consented, the date goes with the answer that is kept.
-  const deciding = (field) => (field === 'consent_on' && survivor.consent !== duplicate.consent ? 'consent' : field);
+  // Where only one of them consented, the date goes with the answer that is kept, unless it was picked.
+  const deciding = (field) => (field === 'consent_on' && !take.includes(field) && survivor.consent !== duplicate.consent ? 'consent' : field);
   const [picked, not_picked] = [{}, {}];
   for (const field of LEAD_FIELDS.filter((field) => duplicate[field] !== survivor[field])) {
     const [winner, loser] = isTaken(deciding(field)) ? [duplicate, survivor] : [survivor, duplicate];
