@@ -32,6 +32,7 @@ export class Refusal extends Error {
 
 export const invalid = (fields) => new Refusal('invalid', Object.values(fields)[0], { fields });
 export const forbidden = (message = 'Your account does not have permission to do this.') => new Refusal('forbidden', message);
+export const notActive = (code) => new Refusal(code, 'Your account is not active. Contact your administrator.');
 export const notAvailable = () => new Refusal('not_available', 'Not available');
 export const removed = () => new Refusal('removed', 'This record was removed');
 export const notAllowed = (message) => new Refusal('not_allowed', message);

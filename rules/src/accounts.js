@@ -12,7 +12,7 @@ const WRONG_ORGANISATION = {
 };
 
 /** The permission without which this one would do nothing for this role. */
-export const prerequisiteOf = (role, permission) => (role === 'admin' ? PERMISSIONS[permission].needs : undefined);
+const prerequisiteOf = (role, permission) => (role === 'admin' ? PERMISSIONS[permission].needs : undefined);
 
 /** What is wrong with this access in this type of organisation, by field, whoever gives it. */
 export function accessErrors({ role, permissions }, orgType) {

@@ -12,7 +12,7 @@ export const KEYED_FILTERS = ['source', 'city', 'state', 'region'];
 const squash = (text) => foldedWords(text).join('');
 
 /** The text that a search looks in. The server stores it, and the app makes it from saved leads. Institutions search only up to the bar. */
-export function searchText({ first_name, last_name, email, phone, second_phone }) {
+function searchText({ first_name, last_name, email, phone, second_phone }) {
   const name = fullName({ first_name, last_name });
   const joined = WRITTEN_WITHOUT_SPACES.test(name) ? [squash(name), squash(last_name) + squash(first_name)] : [];
   const digits = (number) => (number ? dialledForms(number) : []);

@@ -1,8 +1,7 @@
 import { needingAttention } from './casework/attention.js';
 import { countTasks, listTasks } from './casework/taskList.js';
-import { listLeads } from './leads/list.js';
+import { topPriorityLeads } from './leads/list.js';
 
-const PRIORITY_LEADS = 10;
 const MOST_ROWS = 50;
 
 export async function readHome(user, tz) {
@@ -11,7 +10,7 @@ export async function readHome(user, tz) {
   return {
     today: await tasksIn('today'),
     overdue: await tasksIn('overdue'),
-    priority: (await listLeads(user, { priority: true, limit: PRIORITY_LEADS })).data,
+    priority: await topPriorityLeads(user),
     attention: attention.slice(0, MOST_ROWS),
     counts: { ...(await countTasks(user, { tz }, ['today', 'overdue'])), attention: attention.length },
   };

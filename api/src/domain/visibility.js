@@ -34,7 +34,7 @@ export const visibleApplications = (user) =>
   user.role === 'institution' ? sql`l.deleted_at is null and ${within(institutionScope(user), 'i')}` : onLiveLeadWithin(leadScope(user), 'a.lead_id');
 
 /** The leads whose tasks this account sees. It may not see the leads themselves. */
-export const taskScope = (user) => (holds(user, 'view_tasks') ? organisationScope(user) : leadScope(user));
+const taskScope = (user) => (holds(user, 'view_tasks') ? organisationScope(user) : leadScope(user));
 
 /** A task follows its lead, and one without a lead is its assignee's alone. */
 export const visibleTasks = (user) =>

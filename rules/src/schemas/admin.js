@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { PERMISSIONS } from '../permissions.js';
-import { PHONE_COUNTRIES } from '../phone.js';
 import { ACCOUNT_STATUSES, ORGANISATION_TYPES, ROLES } from '../vocabulary.js';
-import { choice, emailAddress, optional, recordId, shortText } from './fields.js';
+import { choice, emailAddress, optional, phoneCountry, recordId, shortText } from './fields.js';
 
 const permissionList = () => z.array(choice(Object.keys(PERMISSIONS)), 'List the permissions.').overwrite((listed) => [...new Set(listed)]);
 
@@ -19,12 +18,10 @@ export const accountChangesSchema = accountSchema
   .extend({ status: choice(ACCOUNT_STATUSES), successor_id: optional(recordId()) })
   .partial();
 
-const BAD_COUNTRY = 'Give the country as two letters, like IN or GB.';
-
 export const organisationSchema = z.object({
   name: shortText('Enter a name.'),
   type: choice(ORGANISATION_TYPES, 'Choose a type.'),
-  default_country: optional(z.string(BAD_COUNTRY).trim().toUpperCase().pipe(z.enum(PHONE_COUNTRIES, BAD_COUNTRY))),
+  default_country: optional(phoneCountry()),
 });
 
 export const institutionSchema = z.object({

@@ -1,7 +1,7 @@
 import isByteLength from 'validator/lib/isByteLength.js';
 import isEmail from 'validator/lib/isEmail.js';
 import { z } from 'zod';
-import { normalisePhone, phoneExample } from '../phone.js';
+import { normalisePhone, PHONE_COUNTRIES, phoneExample } from '../phone.js';
 import { withoutInvisibleMarks } from '../text.js';
 import { millis } from '../time.js';
 import { LIMITS } from '../vocabulary.js';
@@ -53,6 +53,10 @@ export const phoneNumber = (country) =>
     if (!phone) context.issues.push({ code: 'custom', input: typed, message: `Enter the whole number, like ${phoneExample(country)}.` });
     return phone ?? typed;
   });
+
+const BAD_COUNTRY = 'Give the country as two letters, like IN or GB.';
+
+export const phoneCountry = () => z.string(BAD_COUNTRY).trim().toUpperCase().pipe(z.enum(PHONE_COUNTRIES, BAD_COUNTRY));
 
 export const calendarDate = (missing = 'Choose a date.') =>
   z.iso

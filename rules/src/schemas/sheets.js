@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { PHONE_COUNTRIES } from '../phone.js';
 import { LIMITS } from '../vocabulary.js';
-import { choice, flag, optional, recordId, shortText } from './fields.js';
+import { choice, flag, optional, phoneCountry, recordId, shortText } from './fields.js';
 import { LEAD_FIELDS } from './leads.js';
 
 /** What a spreadsheet's column can hold. `created_at` is the date of the enquiry. */
@@ -17,17 +16,10 @@ export const MOST_IMPORT_COLUMNS = 200;
 export const IMPORT_TOO_LARGE = `This file is larger than ${LIMITS.importBytes / 1024 / 1024} MB. Split it into smaller files.`;
 
 const byColumn = (entry) => z.array(entry.nullable(), 'Send one entry for each column.').max(MOST_IMPORT_COLUMNS).optional();
-const BAD_COUNTRY = 'Name a country by its two letters, like IN.';
 
 /** What a person may decide about an import. Whatever is left out is worked out from the file. */
 export const importChoicesSchema = z.object({
-  country: optional(
-    z
-      .string(BAD_COUNTRY)
-      .trim()
-      .toUpperCase()
-      .refine((code) => PHONE_COUNTRIES.includes(code), BAD_COUNTRY)
-  ),
+  country: optional(phoneCountry()),
   source: optional(shortText()),
   owner_ids: z.array(recordId(), 'List the counsellors.').max(LIMITS.pageRows).optional(),
   mapping: byColumn(choice(IMPORT_FIELDS)),

@@ -4,7 +4,7 @@ import { hintAfterCommit } from '../../adapters/live.js';
 import { clock } from '../../clock.js';
 import { firstRow, PREPARED, raw, rows, sql } from '../../db/query.js';
 import { Session } from '../../models/index.js';
-import { Refusal } from '../../refusal.js';
+import { notActive, Refusal } from '../../refusal.js';
 import { hashToken, newToken } from './tokens.js';
 
 const IDLE_MS = 30 * DAY_MS;
@@ -37,7 +37,7 @@ export async function authenticate(token) {
   const session = token && (await firstRow(liveSessions(sql`s.token_hash = ${hashToken(token)}`), PREPARED));
   if (!session) throw new Refusal('signed_out', 'You are signed out. Sign in again.');
   const { token_hash, last_used_at, ...user } = session;
-  if (user.status !== 'active') throw new Refusal('deactivated', 'Your account is not active. Contact your administrator.');
+  if (user.status !== 'active') throw notActive('deactivated');
   if (clock.now() - last_used_at > NOTE_USE_EVERY_MS) await Session.update({ last_used_at: clock.now() }, { where: { token_hash } });
   return { user, sessionId: token_hash };
 }

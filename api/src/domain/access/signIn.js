@@ -2,7 +2,7 @@ import { passwordMatches } from '../../adapters/passwords.js';
 import { attemptLimit } from '../../adapters/rateLimits.js';
 import { inTransaction } from '../../db/transaction.js';
 import { User } from '../../models/index.js';
-import { Refusal } from '../../refusal.js';
+import { notActive, Refusal } from '../../refusal.js';
 import { audit, auditAccount } from '../audit.js';
 import { readUser, startSession } from './sessions.js';
 
@@ -13,7 +13,7 @@ const failuresFromAddress = attemptLimit({ name: 'sign-in-address', attempts: 20
 const badCredentials = () => new Refusal('bad_credentials', 'The email or password is not right.');
 
 function refusalFor(account, portal) {
-  if (account.status !== 'active') return new Refusal('inactive', 'Your account is not active. Contact your administrator.');
+  if (account.status !== 'active') return notActive('inactive');
   return account.role === portal ? null : new Refusal('portal_mismatch', 'This account is not enabled for this portal');
 }
 

@@ -1,6 +1,6 @@
 import { holds } from '#rules';
 import { raw, rows, sql } from '../../db/query.js';
-import { forbidden, Refusal } from '../../refusal.js';
+import { forbidden, notActive } from '../../refusal.js';
 import { readUser } from '../access/sessions.js';
 
 /**
@@ -11,7 +11,7 @@ export async function actingAdmin(user, permission, accountId) {
   const lock = raw(accountId ? 'for no key update' : 'for share');
   await rows(sql`select from users where id in (${user.id}, ${accountId ?? user.id}) order by id ${lock}`);
   const admin = await readUser(user.id);
-  if (admin.status !== 'active') throw new Refusal('deactivated', 'Your account is not active. Contact your administrator.');
+  if (admin.status !== 'active') throw notActive('deactivated');
   if (!holds(admin, permission)) throw forbidden();
   return admin;
 }

@@ -1,5 +1,6 @@
 import { ordering, page } from '../../db/paging.js';
 import { allOf, raw, sql } from '../../db/query.js';
+import { TAKES_LEADS } from '../leads/owners.js';
 import { organisationScope, within } from '../visibility.js';
 import { holdsWords } from './textSearch.js';
 
@@ -8,7 +9,6 @@ export const BY_FULL_NAME = ordering('asc', ['u.full_name', 'text'], ['u.id', 'u
 const SELECT = raw(`select u.id, u.full_name, u.role, u.status, u.org_id, o.name as org_name, o.default_country
   from users u join organisations o on o.id = u.org_id`);
 
-const TAKES_LEADS = raw("u.role = 'counsellor' and u.status = 'active'");
 const HAS_LEADS = raw('exists (select from leads where owner_id = u.id and deleted_at is null)');
 
 /** Those who can be given leads and, unless only the `active` are asked for, those who still own some. */

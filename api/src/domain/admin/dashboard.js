@@ -3,10 +3,9 @@ import { clock } from '../../clock.js';
 import { allOf, firstRow, join, raw, rows, sql } from '../../db/query.js';
 import { countByStage } from '../casework/applicationList.js';
 import { groupConditions, TASKS_FROM } from '../casework/taskList.js';
-import { filterConditions, listLeads } from '../leads/list.js';
+import { filterConditions, topPriorityLeads } from '../leads/list.js';
 import { asCounter, organisationScope, visibleLeads, visibleTasks, within } from '../visibility.js';
 
-const PRIORITY_LEADS = 10;
 const MOST_REGIONS = 8;
 const CONVERSION_DAYS = 90;
 
@@ -116,7 +115,7 @@ export async function readDashboard(admin, { org_id }) {
     ...byRegion(groups, scope),
     setup: await readSetup(admin),
     ...(holds(admin, 'view_leads') && {
-      priority: (await listLeads(admin, { ...scope, priority: true, limit: PRIORITY_LEADS })).data,
+      priority: await topPriorityLeads(admin, scope),
       counsellors: loadsOf(counsellors, groups, overdue),
     }),
   };

@@ -5,7 +5,7 @@ import { invalid, notAvailable } from '../../refusal.js';
 import { readUser, readUsers } from '../access/sessions.js';
 import { audit } from '../audit.js';
 import { findLead } from '../leads/find.js';
-import { chooseOwner } from '../leads/owners.js';
+import { assignmentOf, chooseOwner } from '../leads/owners.js';
 import { announceLeads, refreshLeads } from '../leads/scoring.js';
 import { notify } from '../notifications.js';
 import { covers, leadScope, visibleLeads } from '../visibility.js';
@@ -65,7 +65,7 @@ async function moveOtherTasks(leaver, successorId) {
 function assignmentNotice(leads, tasks, owner) {
   if (leads.length > 1) return { title: `${leads.length.toLocaleString('en')} leads were assigned to you`, record_type: 'leads' };
   if (!leads.length) return { title: 'Open tasks were handed over to you', record_type: 'task', record_id: tasks[0].id };
-  return { title: (name) => `${name} was assigned to you`, record_type: 'lead', record_id: leads[0].id, lead: { ...leads[0], ...owner } };
+  return assignmentOf({ ...leads[0], ...owner });
 }
 
 async function conclude(admin, owner, leads, tasks, from) {

@@ -6,6 +6,7 @@ import * as views from '../casework/views.js';
 import { visibleLeads } from '../visibility.js';
 import { findLead } from './find.js';
 import { LEAD_ROW } from './list.js';
+import { TAKES_LEADS } from './owners.js';
 
 const FIRST_SCREEN_ROWS = 30;
 const MOST_TASKS = 200;
@@ -17,7 +18,7 @@ const selectFiles = (pageRows) =>
   raw(
     sql`select ${raw(LEAD_ROW)}, l.date_of_birth, l.nationality, l.guardian_name, l.guardian_phone, l.education, l.consent, l.consent_on,
     l.revision, l.score_inputs,
-    (select status = 'active' and role = 'counsellor' from users where id = l.owner_id) as owner_active,
+    (select ${TAKES_LEADS} from users u where u.id = l.owner_id) as owner_active,
     (select count(*)::integer from leads other where other.org_id = l.org_id and other.deleted_at is null and other.id <> l.id
       and (other.phone = l.phone or other.email = l.email)) as duplicate_count,
     ${asArray(sql`select ${views.APPLICATION_COLUMNS}, a.lead_id, ${views.APPLICATION_REQUIREMENTS}, ${views.APPLICATION_TIMELINE}

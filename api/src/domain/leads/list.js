@@ -2,6 +2,7 @@ import { CLOSED_STATUSES, fullName, KEYED_FILTERS, leadSort, matchKey, PRIORITY_
 import { ordering, page } from '../../db/paging.js';
 import { allOf, asArray, firstRow, iso, join, PREPARED, raw, sql } from '../../db/query.js';
 import { leadScope, visibleLeads } from '../visibility.js';
+import { TAKES_LEADS } from './owners.js';
 
 export const LEAD_ROW = `l.id, l.org_id, l.owner_id, (select full_name from users where id = l.owner_id) as owner_name, l.first_name, l.last_name,
   l.email, l.phone, l.second_phone, l.city, l.state, l.region, l.country_interest, l.level, l.intake, l.source, l.status, l.engagement_score,
@@ -18,7 +19,7 @@ const ORDERS = {
   created: ordering('desc', ['l.created_at', 'timestamptz'], ID),
 };
 
-export const IS_OPEN = raw(`l.status not in (${CLOSED_STATUSES.map((status) => `'${status}'`).join(', ')})`);
+const IS_OPEN = raw(`l.status not in (${CLOSED_STATUSES.map((status) => `'${status}'`).join(', ')})`);
 
 /** One condition for each term of a search, on SQL text that holds a lead's search text. */
 export const searchConditions = (q, text = 'l.search_text') => searchTerms(q).map((term) => sql`${raw(text)} like ${`%${term}%`}`);
@@ -32,7 +33,7 @@ export function filterConditions(filters) {
     filters.created_since && sql`l.created_at >= ${filters.created_since}`,
     (filters.priority || filters.open) && IS_OPEN,
     filters.priority && raw(`l.engagement_score >= ${PRIORITY_SCORE}`),
-    filters.needs_owner && sql`l.owner_id = any(array(select id from users where status <> 'active' or role <> 'counsellor'))`,
+    filters.needs_owner && sql`l.owner_id = any(array(select id from users u where not ${TAKES_LEADS}))`,
     filters.never_contacted && sql`l.status = 'new' and not l.has_conversation`,
     filters.no_region && sql`l.region_key is null`,
     ...KEYED_FILTERS.map((field) => filters[field] && sql`${raw(`l.${field}_key`)} = ${matchKey(filters[field])}`),
@@ -52,6 +53,10 @@ export function listLeads(user, { limit, cursor, ...filters }) {
     : { select: raw(`select ${LEAD_ROW} from leads l`), where, order };
   return page(query, { limit, cursor }, planFor(user));
 }
+
+const PRIORITY_LEADS = 10;
+
+export const topPriorityLeads = async (user, filters) => (await listLeads(user, { ...filters, priority: true, limit: PRIORITY_LEADS })).data;
 
 const SUGGESTED = [...KEYED_FILTERS, 'intake', 'country_interest'];
 const MOST_SUGGESTIONS = 200;

@@ -1,6 +1,17 @@
-import { firstRow, sql } from '../../db/query.js';
+import { firstRow, raw, sql } from '../../db/query.js';
 import { forbidden, invalid } from '../../refusal.js';
 import { covers, leadScope } from '../visibility.js';
+
+/** The SQL form of rules' `takesLeads`, on users as `u`. */
+export const TAKES_LEADS = raw("(u.role = 'counsellor' and u.status = 'active')");
+
+export const assignmentOf = (lead) => ({
+  kind: 'assignment',
+  title: (name) => `${name} was assigned to you`,
+  record_type: 'lead',
+  record_id: lead.id,
+  lead,
+});
 
 /**
  * The active counsellor who is to own new leads, with their organisation's phone country. A counsellor is the owner by default.
@@ -12,7 +23,7 @@ export async function chooseOwner(user, ownerId, field = 'owner_id') {
   const owner =
     id &&
     (await firstRow(sql`select u.id as owner_id, u.org_id, o.default_country from users u join organisations o on o.id = u.org_id
-      where u.id = ${id} and u.role = 'counsellor' and u.status = 'active' for share of u`));
+      where u.id = ${id} and ${TAKES_LEADS} for share of u`));
   if (!owner || !covers(leadScope(user), owner)) throw invalid({ [field]: 'Choose an active counsellor.' });
   return owner;
 }

@@ -8,7 +8,7 @@ import { editedFields, refuseFalseEchoes } from '../edits.js';
 import { notify } from '../notifications.js';
 import { readFile } from './file.js';
 import { lockLead, refuseOldLink } from './find.js';
-import { chooseOwner } from './owners.js';
+import { assignmentOf, chooseOwner } from './owners.js';
 import { refreshLeads } from './scoring.js';
 
 export const recordLeadEvent = (user, leadId, kind, details) =>
@@ -31,13 +31,7 @@ export function createLead(user, { id, owner_id, ...typed }) {
       const lead = await saveProfile(Lead.build({ id, ...owner }), parseOrRefuse(leadSchema(default_country), typed));
       await recordLeadEvent(user, id, 'created');
       await refreshLeads([id]);
-      await notify(user, [lead.owner_id], {
-        kind: 'assignment',
-        title: (name) => `${name} was assigned to you`,
-        record_type: 'lead',
-        record_id: id,
-        lead,
-      });
+      await notify(user, [lead.owner_id], assignmentOf(lead));
     },
     read: (id) => readFile(user, id),
   });
