@@ -13,7 +13,7 @@ test('a name and notification settings can be changed, and nothing else', async 
   const saved = await as.institution.must.patch('/me', { full_name: '  Helen  Ward ', push_enabled: false, muted_kinds: ['new_case', 'new_case'] });
   assert.deepEqual([saved.full_name, saved.push_enabled, saved.muted_kinds], ['Helen Ward', false, ['new_case']]);
 
-  const refused = { full_name: ' ', muted_kinds: 'all', email: 'other@sample.test', role: 'admin', permissions: ['all_orgs'], status: 'active' };
+  const refused = { full_name: ' ', muted_kinds: 'all', email: 'other@sample.test', role: 'admin', permissions: ['all_orgs'], status: 'pending' };
   for (const [field, value] of Object.entries(refused)) await assertRefused(as.institution.patch('/me', { [field]: value }), 'invalid', field);
   await assertRefused(as.institution.patch('/me', { full_name: 'H. W.', was: { full_name: 'Helen Whitlock' } }), 'conflict');
   assert.deepEqual(await as.institution.must.get('/me'), saved);
