@@ -77,3 +77,9 @@ test('a create does not pass over a field that says where the record goes, or th
   const made = await as.manager.must.post('/tasks', { ...task, lead_id: lead.id, done: true });
   assert.deepEqual([made.assignee_id, made.done], [as.counsellor.id, true]);
 });
+
+test('a support request needs only its text, and an empty edit marks its notification as read', async () => {
+  assert.equal((await as.senior.must.post('/support-requests', { body: 'Help' })).message, 'Help');
+  const [{ id }] = await as.admin.must.get('/notifications');
+  assert.equal((await as.admin.must.patch(`/notifications/${id}`)).read, true);
+});

@@ -4,13 +4,15 @@ import { pageFields } from '../db/paging.js';
 import { listSupportRequests, readSupportRequest, sendSupportRequest } from '../domain/support.js';
 import { createFields } from '../middleware/input.js';
 
+const requestFields = supportRequestSchema.extend({ ...createFields, subject: supportRequestSchema.shape.subject.default('Support request') });
+
 export const supportRoutes = [
   {
     method: 'post',
     path: '/support-requests',
-    summary: "Write to the operator's admins",
+    summary: "Write to the operator's admins. The `message` may be sent as `body`, like the text of a note.",
     access: 'signed_in',
-    body: supportRequestSchema.extend({ ...createFields, subject: supportRequestSchema.shape.subject.default('Support request') }),
+    body: z.preprocess(({ body, ...fields }) => ({ message: body, ...fields }), requestFields),
     transaction: false,
     handle: ({ user, body }) => sendSupportRequest(user, body),
   },
