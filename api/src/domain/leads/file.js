@@ -17,7 +17,7 @@ const countOf = (table) => `(select count(*) from ${table} where lead_id = l.id)
 const selectFiles = (pageRows) =>
   raw(
     sql`select ${raw(LEAD_ROW)}, l.date_of_birth, l.nationality, l.guardian_name, l.guardian_phone, l.education, l.consent, l.consent_on,
-    l.revision, l.score_inputs,
+    l.revision, l.score_inputs, (select default_country from organisations where id = l.org_id) as default_country,
     (select ${TAKES_LEADS} from users u where u.id = l.owner_id) as owner_active,
     (select count(*)::integer from leads other where other.org_id = l.org_id and other.deleted_at is null and other.id <> l.id
       and (other.phone = l.phone or other.email = l.email)) as duplicate_count,

@@ -65,10 +65,8 @@ function NewLeadForm() {
 function EditLeadForm({ file }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
-  const { user } = useSession();
   const saveEdit = useEdit({ path: `/leads/${file.id}`, record: { ...file, consent: Boolean(file.consent) }, fields: editableFields() });
-  // Another organisation's country is not known here, so its numbers need their country code.
-  const country = file.org_id === user.org_id ? user.default_country : null;
+  const country = file.default_country;
   const schema = leadSchema(country);
   return (
     <FormScreen
