@@ -2,7 +2,7 @@ import { is, stretchesOf } from './parts.js';
 import { isCapitalised, typedText, withoutPossessive } from './words.js';
 
 const CONTRASTS = ['never_contacted', 'needs_owner', 'no_region'];
-const UNREAD = ['unknown', 'explain', 'cue', 'added', 'time', 'naming'];
+const UNREAD = ['unknown', 'explain', 'cue', 'added', 'time', 'topic', 'naming'];
 
 const significantBefore = (parts, index) => parts.slice(0, index).findLast((part) => !is(part, 'filler', 'place'));
 
@@ -56,7 +56,7 @@ function readDates(parts) {
     if (!is(part, 'since')) return;
     const before = significantBefore(parts, index);
     if (before?.filter?.never_contacted) part.kind = 'negation';
-    else if (is(before, 'unknown', 'explain', 'time') || (before?.filter?.status && before.filter.status !== 'new')) part.kind = 'unknown';
+    else if (is(before, 'unknown', 'explain', 'time', 'topic') || (before?.filter?.status && before.filter.status !== 'new')) part.kind = 'unknown';
     else part.kind = 'condition';
     if (is(before, 'added')) spend(before);
     // As on the dashboard, "new leads this week" are those added this week, whatever their status is by now.

@@ -8,6 +8,7 @@ const LACKING = '(no|without|missing|lacking|blank|unknown|(dont|do not) have)';
 const NOBODY = '(nobody|no one)( has| is)?';
 const NEVER = `(never|not|(have|has|were|was|are|is)nt|${NOBODY})( yet| ever)?( been)?`;
 const HANDLES = 'owns?|owning|handl(es?|ing)|manag(es?|ing)|look(s|ing)? after|work(s|ing)? (on|with)|responsible for';
+const CHASE = 'call|contact|chase|follow up( with)?';
 const SORTED = '((sorted|ordered|sort|order|ranked|rank|listed)( them)? )?by (the |their )?';
 
 const CONDITIONS = [
@@ -16,7 +17,7 @@ const CONDITIONS = [
   [{ status: 'qualified' }, 'qualified'],
   [{ status: 'converted' }, 'converted|conversions|won'],
   [{ status: 'lost' }, 'lost'],
-  [{ priority: true }, '((high|top|highest) )?priorit(y|ies)|hot|hottest|(should|to) (we |i )?(call|contact|chase) first'],
+  [{ priority: true }, '((high|top|highest) )?priorit(y|ies)|hot|hottest', `(to (${CHASE}) first|should (we|i) (${CHASE})( first| next| today)?)`],
   [{ open: true }, 'open|active|ongoing|in progress|in the pipeline'],
   [
     { needs_owner: true },
@@ -74,6 +75,11 @@ const KINDS = {
   added: '(added|created|registered|received|came in|come in|enquired|inquired|signed up|joined|entered)',
   // Times that no filter can hold. They are known so that they are not taken for a student's name.
   time: 'yesterday|tomorrow|recently|(last|next) (week|month|year)|before|after|between|until|ago',
+  // Nor are these matters of the trade a name, though no filter holds them either.
+  topic: anyOf(
+    'applications|applied|submitted|offers?|enrolled|documents?|tasks?|overdue|follow ups?|deadlines?',
+    'replied|responded|(needs? )?attention|conversion rate|should|must|next'
+  ),
   filler: FILLER,
 };
 

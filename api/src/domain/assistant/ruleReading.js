@@ -67,7 +67,7 @@ async function readAboutStudent(user, question, parts, intent) {
     // "Qualified in Atlantis" is a list with a word unknown, and "Zebediah in Pune" a student who is not there.
     const first = parts.findIndex((part) => part.words.includes(words[0]));
     const isStranger = parts.some((part) => is(part, 'unknown', 'contact') && words.includes(part.words[0]));
-    const startsAsList = parts.slice(0, first).some((part) => is(part, 'condition', 'named', 'added', 'time', 'since', 'cue'));
+    const startsAsList = parts.slice(0, first).some((part) => is(part, 'condition', 'named', 'added', 'time', 'topic', 'since', 'cue'));
     if (isStranger && !startsAsList) missed ??= { declined: { reason: 'nobody', quoted: name, narrowed: Object.keys(conditions.filter).length > 0 } };
   }
   return missed;
