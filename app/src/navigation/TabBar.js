@@ -19,6 +19,7 @@ const ICONS = {
   Notifications: Bell,
   Settings,
   InstitutionHome: House,
+  AdminHome: House,
   Dashboard: LayoutDashboard,
   Copilot: Sparkles,
   More: Menu,

@@ -10,6 +10,9 @@ const PORTAL_TABS = {
   admin: ['Dashboard', 'Leads', 'Tasks', 'Copilot', 'More'],
 };
 
+/** For an admin who may open none of those, so that More is never the only tab. */
+const PLAIN_TABS = ['AdminHome', 'Notifications', 'Settings'];
+
 /** `allow` is 'anyone', 'signed_out', an action of the rules' `can`, or a test of the signed-in account. */
 function mayOpen(user, { allow }) {
   if (allow === 'anyone') return true;
@@ -20,6 +23,8 @@ function mayOpen(user, { allow }) {
 /** The screens that exist for an account, or for nobody signed in. */
 export function routesFor(user) {
   const open = SCREENS.filter((screen) => mayOpen(user, screen));
-  const tabs = (user ? PORTAL_TABS[user.role] : []).flatMap((name) => open.filter((screen) => screen.name === name));
+  const named = (names) => names.flatMap((name) => open.filter((screen) => screen.name === name));
+  const portalTabs = user ? named(PORTAL_TABS[user.role]) : [];
+  const tabs = portalTabs.length > 0 ? portalTabs : named(PLAIN_TABS);
   return { tabs, stack: open.filter((screen) => !tabs.includes(screen)), start: user ? 'Tabs' : 'PortalChooser' };
 }

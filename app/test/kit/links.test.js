@@ -10,7 +10,7 @@ jest.mock('../../src/navigation/screens/index', () => {
     { name: 'Student', path: 'leads/:id', allow: 'read_leads' },
     { name: 'Application', path: 'applications/:id', allow: 'read_cases' },
     { name: 'Settings', path: 'settings', allow: 'signed_in' },
-    { name: 'More', path: 'more', allow: (user) => user.role === 'admin' },
+    { name: 'More', path: 'more', allow: 'view_leads' },
   ];
   return Object.defineProperty({ screens }, '__esModule', { value: true });
 });
@@ -23,7 +23,8 @@ test.each([
   ['/app/leads/7', as('counsellor'), 'Tabs > Student'],
   ['applications/7', as('institution'), 'Tabs > Application'],
   ['/app/settings', as('counsellor'), 'Tabs/Settings'],
-  ['/app/settings', as('admin'), 'Tabs > Settings'],
+  ['/app/settings', as('admin', 'view_leads'), 'Tabs > Settings'],
+  ['/app/settings', as('admin'), 'Tabs/Settings'],
   ['/app/leads', as('admin', 'view_leads'), 'Tabs/Leads'],
   ['/app/leads', as('admin'), 'Tabs > NotAvailable'],
   ['/app/leads/7', as('institution'), 'Tabs > NotAvailable'],
@@ -43,7 +44,7 @@ test.each([
 test.each([
   [as('counsellor'), ['Leads', 'Settings']],
   [as('institution'), ['Settings']],
-  [as('admin'), ['More']],
+  [as('admin'), ['Settings']],
   [as('admin', 'view_leads'), ['Leads', 'More']],
 ])('%j has the tabs of its portal that it may open', ({ user }, names) => {
   expect(routesFor(user).tabs.map((tab) => tab.name)).toEqual(names);

@@ -9,13 +9,17 @@ import { DashboardScreen } from '../../scenes/Dashboard/DashboardScreen';
 import { RemovedLeadsScreen } from '../../scenes/Handover/RemovedLeadsScreen';
 import { InstitutionFormScreen } from '../../scenes/Institutions/InstitutionFormScreen';
 import { InstitutionsScreen } from '../../scenes/Institutions/InstitutionsScreen';
-import { MoreScreen } from '../../scenes/More/MoreScreen';
+import { rowsFor } from '../../scenes/More/moreRows';
+import { AdminHomeScreen, MoreScreen } from '../../scenes/More/MoreScreen';
 import { OrganisationFormScreen } from '../../scenes/Organisations/OrganisationFormScreen';
 import { OrganisationsScreen } from '../../scenes/Organisations/OrganisationsScreen';
 
+const hasWorkTab = (user) => ['view_dashboard', 'view_leads', 'view_tasks'].some((permission) => can(user, permission));
+
 export const adminScreens = [
   { name: 'Dashboard', component: DashboardScreen, path: 'dashboard', allow: 'view_dashboard' },
-  { name: 'More', component: MoreScreen, path: 'more', allow: (user) => user.role === 'admin', useBadge: useUnreadCount },
+  { name: 'More', component: MoreScreen, path: 'more', allow: hasWorkTab, useBadge: useUnreadCount },
+  { name: 'AdminHome', component: AdminHomeScreen, path: 'administration', allow: (user) => !hasWorkTab(user) && rowsFor(user).length > 0 },
   { name: 'Accounts', component: AccountsScreen, path: 'accounts', allow: 'view_accounts' },
   { name: 'Account', component: AccountScreen, path: 'accounts/:id', allow: 'view_accounts' },
   { name: 'AccountForm', component: AccountFormScreen, path: 'account-form', allow: 'manage_accounts' },

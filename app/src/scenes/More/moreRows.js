@@ -10,7 +10,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 const holding = (permission) => (user) => can(user, permission);
 
 /** The parts of the admin portal that have no tab. Each has `label` and `help` under its screen's name in more.json. */
-export const MORE_ROWS = [
+const ROWS = [
   { screen: 'Accounts', icon: UsersRound, allow: holding('view_accounts') },
   { screen: 'AccountForm', icon: UserPlus, allow: (user) => can(user, 'manage_accounts') && !can(user, 'view_accounts') },
   { screen: 'Organisations', icon: Building, allow: holding('manage_orgs') },
@@ -19,3 +19,5 @@ export const MORE_ROWS = [
   { screen: 'Audit', icon: ScrollText, allow: holding('view_audit') },
   { screen: 'SupportRequests', icon: LifeBuoy, allow: holding('read_support') },
 ];
+
+export const rowsFor = (user) => ROWS.filter(({ allow }) => allow(user));
