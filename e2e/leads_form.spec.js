@@ -77,3 +77,12 @@ test("an admin's new lead needs a counsellor, in whose country its number is rea
   await button(page, 'Save').click();
   await expect.poll(() => newcomer.all('/leads')).toMatchObject([{ first_name: 'Asha', phone: '+447700900123' }]);
 });
+
+test("an admin who edits another organisation's lead has its number read in that organisation's country", async ({ page, signIn, apiAs }) => {
+  const newcomer = await apiAs('newcomer');
+  const { id } = await addLead(newcomer);
+  await signIn('admin', `lead-form?id=${id}`);
+  await field(page, 'Phone').fill('07700 900456');
+  await button(page, 'Save').click();
+  await expect.poll(() => newcomer.must.get(`/leads/${id}`)).toMatchObject({ phone: '+447700900456', default_country: 'GB' });
+});

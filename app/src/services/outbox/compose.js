@@ -10,6 +10,7 @@ function draftLead(body, { user, now }) {
   const lead = {
     ...Object.fromEntries(LEAD_FIELDS.map((field) => [field, null])),
     org_id: user.org_id,
+    default_country: user.default_country,
     owner_id: user.id,
     owner_name: !body.owner_id || body.owner_id === user.id ? user.full_name : null,
     owner_active: true,
