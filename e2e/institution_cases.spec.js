@@ -1,3 +1,4 @@
+import { formatPhone } from '#rules';
 import { addApplication, addLead } from '../api/test/support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, shown } from './support/screens.js';
@@ -34,7 +35,15 @@ test('one request fills Home, and a case takes only a note and a stage update', 
   await expectAccessible(page);
 
   await page.getByTestId('application').click();
-  for (const text of ['priya@example.com', lead.phone, 'Master', api.user.org_name, api.user.full_name, 'MSc Physics', 'Pay the deposit']) {
+  for (const text of [
+    'priya@example.com',
+    formatPhone(lead.phone),
+    'Master',
+    api.user.org_name,
+    api.user.full_name,
+    'MSc Physics',
+    'Pay the deposit',
+  ]) {
     await expect(shown(page, text, { exact: true })).toBeVisible();
   }
   await expect(page.getByRole('button')).toHaveText(['', 'Add', 'Change stage']);

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import styled from 'styled-components/native';
+import { inDigits } from '../locales/words';
 import { Card } from './Card';
 import { Fill, Inline } from './Layout';
 import { Caption, Label, Subline, Title } from './Text';
@@ -17,7 +18,7 @@ export function ProgressBar({ value, label, tone = 'primary' }) {
   );
 }
 
-/** One figure. Several in an `<Inline wrap>` share the width, two or more to a row. */
+/** One figure. Two in a `SideBySide` are as tall as each other. */
 export function StatCard({ label, value, note, tone = 'primary', onPress }) {
   return (
     <Tile onPress={onPress}>
@@ -41,7 +42,7 @@ export function BarChart({ bars }) {
             <Fill>
               <Subline tone="text">{label}</Subline>
             </Fill>
-            <Label>{value.toLocaleString('en')}</Label>
+            <Label>{inDigits(value)}</Label>
           </Inline>
           <Rail>
             <Bar $tone={tone} style={{ width: `${value && Math.max(2, percentOf(value / largest))}%` }} />
@@ -67,8 +68,6 @@ const Bar = styled.View`
 
 const Tile = styled(Card)`
   flex-grow: 1;
-  flex-basis: 130px;
-  align-self: stretch;
 `;
 
 const Words = styled.View`

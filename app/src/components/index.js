@@ -30,6 +30,7 @@ export { SearchPill } from './SearchPill';
 export { SectionHeading } from './SectionHeading';
 export { Segments } from './Segments';
 export { SelectSheet } from './SelectSheet';
+export { SideBySide } from './SideBySide';
 export { EmptyState, ErrorState, LoadingState, NotAvailableState } from './States';
 export { SyncStatusContext } from './SyncBar';
 export { Body, Byline, Caption, Heading, Label, Strong, Subline, Title } from './Text';

@@ -1,6 +1,6 @@
 import { mayGiveRole, mayGrant, PERMISSION_PRESETS, permissionsOpenTo, rolesOpenTo, switchPermission } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips, ChoiceField, Field, Stack, SwitchRow, useFormField } from '../../components';
+import { Caption, ChoiceChips, ChoiceField, Field, Stack, SwitchRow, useFormField } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { optionsFor } from '../../locales/words';
 import { permissionName, permissionSentence } from './permissionWords';
@@ -22,6 +22,7 @@ function PermissionsField({ role, orgType, held }) {
 
   return (
     <Field name="permissions" label={t('permissions')} hint={offered.length < open.length && t('onlyWhatYouHold')}>
+      <Caption>{t('presets.help')}</Caption>
       <ChoiceChips
         label={t('presets.label')}
         options={presets}

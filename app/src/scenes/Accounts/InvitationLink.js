@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Body, Button, Caption, Card, Fill, Inline, Stack, Subline } from '../../components';
+import { Banner, Body, Button, Caption, Card, SideBySide, Stack, Subline } from '../../components';
 import { formatDate } from '../../locales/dates';
 import { copyText, shareText } from '../../services/device/share';
 
@@ -31,14 +31,10 @@ export function InvitationLink({ account: { full_name: name, email, invitation_u
           {invitation_url}
         </Subline>
       </Card>
-      <Inline>
-        <Fill>
-          <Button icon={Copy} label={t('invitation.copy')} onPress={() => attempt(copy)} />
-        </Fill>
-        <Fill>
-          <Button icon={Share} label={t('invitation.share')} onPress={() => attempt(share)} />
-        </Fill>
-      </Inline>
+      <SideBySide>
+        <Button icon={Copy} label={t('invitation.copy')} onPress={() => attempt(copy)} />
+        <Button icon={Share} label={t('invitation.share')} onPress={() => attempt(share)} />
+      </SideBySide>
       {outcome === 'copied' && <Banner tone="success" message={t('invitation.copied')} />}
       {outcome === 'failed' && <Banner tone="danger" message={t('invitation.notCopied')} />}
       <Caption>{t('invitation.once', { date: formatDate(invitation_expires_at) })}</Caption>

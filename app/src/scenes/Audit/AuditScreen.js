@@ -2,7 +2,7 @@ import { AUDIT_KINDS, can } from '@admissions/rules';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Byline, Caption, Card, ChoiceChip, Fill, Inline, PagedList, Screen, Select, Strong, Subline, useActionMenu } from '../../components';
+import { Byline, Caption, Card, ChoiceChip, Inline, PagedList, Screen, Select, SideBySide, Strong, Subline, useActionMenu } from '../../components';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useSession } from '../../hooks/useSession';
 import { useWholeList } from '../../hooks/useWholeList';
@@ -38,15 +38,15 @@ function useEventMenu(navigation) {
   const { user } = useSession();
   const openMenu = useActionMenu();
   const only = (filter) => () => navigation.setParams({ ...NO_FILTERS, ...filter });
-  return ({ kind, actor_id, actor_name, record_type, record_id, record_name }) => {
+  return ({ kind, actor_id, record_type, record_id, record_name }) => {
     const screen = { lead: 'Student', application: 'Application', account: can(user, 'view_accounts') && 'Account' }[record_type];
     const actions = [
-      actor_id && { label: t('menu.person', { name: actor_name }), onPress: only({ person: actor_id }) },
+      actor_id && { label: t('menu.person'), onPress: only({ person: actor_id }) },
       record_id && record_id !== actor_id && { label: t('menu.record'), onPress: only({ record_id }) },
       { label: t('menu.kind'), onPress: only({ kind }) },
-      screen && record_name && { label: t('menu.open', { name: record_name }), onPress: () => navigation.push(screen, { id: record_id }) },
+      screen && record_name && { label: t(`menu.open.${record_type}`), onPress: () => navigation.push(screen, { id: record_id }) },
     ];
-    openMenu({ title: kindWords(kind), actions: actions.filter(Boolean) });
+    openMenu({ title: kindWords(kind), actions });
   };
 }
 
@@ -67,19 +67,15 @@ export function AuditScreen({ navigation, route: { params: { person, kind, recor
 
   const filters = (
     <>
-      <Inline top>
-        <Fill>
-          <Select
-            {...filter('person', person)}
-            valueLabel={t('onePerson')}
-            options={people.items.map(({ id, full_name }) => ({ value: id, label: full_name }))}
-            query={people}
-          />
-        </Fill>
-        <Fill>
-          <Select {...filter('kind', kind)} options={AUDIT_KINDS.map((value) => ({ value, label: kindWords(value) }))} />
-        </Fill>
-      </Inline>
+      <SideBySide>
+        <Select
+          {...filter('person', person)}
+          valueLabel={t('onePerson')}
+          options={people.items.map(({ id, full_name }) => ({ value: id, label: full_name }))}
+          query={people}
+        />
+        <Select {...filter('kind', kind)} options={AUDIT_KINDS.map((value) => ({ value, label: kindWords(value) }))} />
+      </SideBySide>
       {Boolean(record_id) && (
         <Inline>
           <ChoiceChip

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Button, Caption, Card, Heading, Inline, SectionHeading, Stack, Strong, Subline, Touchable } from '../../components';
-import { inDigits } from './Figures';
+import { inDigits } from '../../locales/words';
 import { useListOpeners } from './useListOpeners';
 
 const AT_FIRST = 4;
@@ -30,7 +30,7 @@ export function CounsellorLoads({ counsellors }) {
         <Card key={id} testID="counsellor-load">
           <Strong numberOfLines={2}>{full_name}</Strong>
           {spansOrganisations && <Subline numberOfLines={1}>{org_name}</Subline>}
-          <Inline top>
+          <Inline top wrap>
             <Load label={t('load.open')} count={open_leads} tone="primary" onPress={open.leads({ owner: id, open: true })} />
             <Load label={t('load.overdue')} count={overdue_tasks} tone="danger" onPress={open.overdueTasks({ assignee: id })} />
             <Load
@@ -50,7 +50,8 @@ export function CounsellorLoads({ counsellors }) {
 }
 
 const Cell = styled.View`
-  flex: 1;
+  flex-grow: 1;
+  min-width: ${({ theme }) => theme.target}px;
   min-height: ${({ theme }) => theme.target}px;
   padding-top: 4px;
 `;

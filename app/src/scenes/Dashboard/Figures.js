@@ -1,10 +1,9 @@
 import { STAGES } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
-import { Banner, BarChart, Caption, Card, Inline, SectionHeading, Stack, StatCard, Subline } from '../../components';
-import { wordFor } from '../../locales/words';
+import { Banner, SideBySide, Stack, StatCard } from '../../components';
+import { inDigits, wordFor } from '../../locales/words';
+import { Chart } from './Chart';
 import { useListOpeners } from './useListOpeners';
-
-export const inDigits = (count) => count.toLocaleString('en');
 
 export function KeyFigures({ board: { leads, conversion_rate, overdue_tasks }, org_id }) {
   const { t } = useTranslation('dashboard');
@@ -23,15 +22,15 @@ export function KeyFigures({ board: { leads, conversion_rate, overdue_tasks }, o
           action={showOwnerless && { label: t('needsOwner.show', { count: leads.needs_owner.count }), onPress: showOwnerless }}
         />
       )}
-      <Inline wrap gap={10}>
+      <SideBySide>
         {newLeads(7, leads.new_7_days)}
         {newLeads(30, leads.new_30_days)}
-      </Inline>
-      <Inline wrap gap={10}>
+      </SideBySide>
+      <SideBySide>
         <StatCard
           label={t('conversion')}
           value={conversion_rate === null ? '–' : `${Math.round(conversion_rate * 100)}%`}
-          note={t('conversionNote', { converted: leads.converted.count, total: leads.new_90_days.count })}
+          note={t(conversion_rate === null ? 'noConversion' : 'conversionNote', { converted: leads.converted.count, total: leads.new_90_days.count })}
           onPress={open.leads(leads.converted.filters)}
         />
         <StatCard
@@ -41,19 +40,7 @@ export function KeyFigures({ board: { leads, conversion_rate, overdue_tasks }, o
           tone={overdue_tasks ? 'danger' : 'primary'}
           onPress={open.overdueTasks({ org_id })}
         />
-      </Inline>
-    </Stack>
-  );
-}
-
-function Chart({ title, bars, empty, note }) {
-  return (
-    <Stack gap={6}>
-      <SectionHeading title={title} />
-      <Card>
-        {bars.length ? <BarChart bars={bars} /> : <Subline tone="quiet">{empty}</Subline>}
-        {Boolean(note) && <Caption>{note}</Caption>}
-      </Card>
+      </SideBySide>
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { holds } from '@admissions/rules';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { Select, SelectField, SelectSheet } from '../../components';
+import { Select, SelectField } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useWholeList } from '../../hooks/useWholeList';
 
@@ -28,4 +28,3 @@ const withChoices = (Picker) =>
 
 export const CounsellorField = withChoices(SelectField);
 export const CounsellorSelect = withChoices(Select);
-export const CounsellorSheet = withChoices(SelectSheet);

@@ -1,7 +1,8 @@
 import { isEndedStage, STAGES } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
-import { BarChart, ScrollBody, SectionHeading } from '../../components';
+import { ScrollBody } from '../../components';
 import { wordFor } from '../../locales/words';
+import { Chart } from '../Dashboard/Chart';
 
 export function Insights({ insights: { by_stage, by_intake }, onRefresh, onStage }) {
   const { t } = useTranslation('institution');
@@ -12,11 +13,9 @@ export function Insights({ insights: { by_stage, by_intake }, onRefresh, onStage
     onPress: () => onStage(stage),
   }));
   return (
-    <ScrollBody onRefresh={onRefresh}>
-      <SectionHeading title={t('byStage')} />
-      <BarChart bars={stageBars} />
-      <SectionHeading title={t('byIntake')} />
-      <BarChart bars={by_intake.map(({ intake, count }) => ({ label: intake ?? t('noIntake'), value: count }))} />
+    <ScrollBody gap={16} onRefresh={onRefresh}>
+      <Chart title={t('byStage')} bars={stageBars} />
+      <Chart title={t('byIntake')} bars={by_intake.map(({ intake, count }) => ({ label: intake ?? t('noIntake'), value: count }))} />
     </ScrollBody>
   );
 }

@@ -1,3 +1,4 @@
+import { formatPhone } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
 import { ReadValue } from '../../components';
 import { wordFor } from '../../locales/words';
@@ -7,7 +8,8 @@ const FIELDS = ['programme', 'intake', 'level', 'student_email', 'student_phone'
 
 export function InstitutionCase({ application, user, onRefresh }) {
   const { t } = useTranslation('institution');
-  const values = { ...application, level: application.level && wordFor('level', application.level) };
+  const { level, student_phone } = application;
+  const values = { ...application, level: level && wordFor('level', level), student_phone: student_phone && formatPhone(student_phone) };
   return (
     <CaseBody
       {...{ application, user, onRefresh }}

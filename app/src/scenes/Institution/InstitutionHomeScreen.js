@@ -40,7 +40,7 @@ export function InstitutionHomeScreen() {
   );
 
   return (
-    <Screen title={user?.org_name} header={header}>
+    <Screen title={t('title')} subtitle={user.org_name} header={header}>
       {view === 'insights' && insights ? (
         <Insights insights={insights} onRefresh={cases.refresh} onStage={showCases} />
       ) : (

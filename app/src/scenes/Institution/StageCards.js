@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Caption, Title, Touchable } from '../../components';
-import { wordFor } from '../../locales/words';
+import { inDigits, wordFor } from '../../locales/words';
 
 /** A count for all cases and for each stage that has any. Choosing a card filters the list. */
 export function StageCards({ insights: { total, by_stage }, stage: chosen, onChange }) {
@@ -21,7 +21,7 @@ export function StageCards({ insights: { total, by_stage }, stage: chosen, onCha
       contentContainerStyle={{ gap: 8, paddingHorizontal: gutter }}>
       {cards.map(([stage, label, count]) => (
         <Tile key={label} role="radio" aria-checked={stage === chosen} $chosen={stage === chosen} onPress={() => onChange(stage)}>
-          <Title tone={stage === chosen ? 'onPrimary' : 'primary'}>{count.toLocaleString('en')}</Title>
+          <Title tone={stage === chosen ? 'onPrimary' : 'primary'}>{inDigits(count)}</Title>
           <Caption tone={stage === chosen ? 'onPrimary' : 'text'}>{label}</Caption>
         </Tile>
       ))}

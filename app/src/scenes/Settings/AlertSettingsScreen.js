@@ -53,7 +53,7 @@ export function AlertSettingsScreen() {
             onChange={(on) => change({ muted_kinds: on ? muted_kinds.filter((muted) => muted !== kind) : [...muted_kinds, kind] })}
           />
         ))}
-        <Caption>{t('alerts.reach')}</Caption>
+        <Caption>{t(user.role === 'counsellor' ? 'alerts.reachCounsellor' : 'alerts.reach')}</Caption>
       </ScrollBody>
     </Screen>
   );
