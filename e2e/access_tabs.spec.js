@@ -1,4 +1,5 @@
 import { addAdmin } from '../api/test/support/staff.js';
+import { offlineBar } from './support/connection.js';
 import { expect, test } from './support/fixtures.js';
 import { tabBar } from './support/screens.js';
 
@@ -28,5 +29,9 @@ test('an admin with no permission has Notifications and Settings, and gains tabs
   await expectTabs(page, ['Notifications', 'Settings']);
 
   await admin.must.patch(`/accounts/${user.id}`, { permissions: ['view_leads'] });
+  // The app reads its account again each minute, and whenever the signal returns.
+  await page.context().setOffline(true);
+  await expect(offlineBar(page)).toBeVisible();
+  await page.context().setOffline(false);
   await expectTabs(page, ['Leads', 'More']);
 });
