@@ -51,13 +51,14 @@ async function writeLeads(user, id, plan, choices) {
   // Two imports into one organisation take turns, so the second finds the first one's leads.
   await rows(sql`select pg_advisory_xact_lock(hashtext(${`import ${plan.org_id}`}))`);
   const [counts, received] = [{ ...emptyCounts(plan), imported: 0 }, new Map()];
+  const now = clock.now();
   let written = 0;
   for await (const batch of matchedBatches(plan, plan.org_id)) {
     countMatches(counts, batch);
     const wanted = batch.filter(({ match }) => match !== 'duplicate' || choices.keep_duplicates);
     for (const { lead } of wanted) {
       const { owner_id, org_id } = owners[counts.imported++ % owners.length];
-      Object.assign(lead, { id: randomUUID(), org_id, owner_id, import_id: id, consent: lead.consent ?? false });
+      Object.assign(lead, { id: randomUUID(), org_id, owner_id, import_id: id, consent: lead.consent ?? false, created_at: lead.created_at ?? now });
       received.set(owner_id, { lead, count: (received.get(owner_id)?.count ?? 0) + 1 });
     }
     await store(user, wanted);

@@ -57,7 +57,12 @@ async function previewOf(user, { file, choices }) {
     for (const { row, lead, note, match } of batch) {
       if (match === 'duplicate' && duplicate_rows.length < DUPLICATES_SHOWN) duplicate_rows.push(row);
       if (sample.length === SAMPLE_ROWS || (match === 'duplicate' && !choices.keep_duplicates)) continue;
-      sample.push({ row, note, created_at: lead.created_at, ...Object.fromEntries(LEAD_FIELDS.map((field) => [field, lead[field] ?? null])) });
+      sample.push({
+        row,
+        note,
+        created_at: lead.created_at ?? null,
+        ...Object.fromEntries(LEAD_FIELDS.map((field) => [field, lead[field] ?? null])),
+      });
     }
   }
   const { sheet, columns, mapping, country, problems, problemsCsv } = plan;

@@ -1,3 +1,4 @@
+import { move, transferableSymbol, valueSymbol } from 'piscina';
 import { DATE_ORDERS, localDate } from '#rules';
 import { csvText } from '../../adapters/sheetWriter.js';
 import { invalid, Refusal } from '../../refusal.js';
@@ -33,11 +34,15 @@ async function plan({ bytes, choices, now }) {
   const readRow = rowReader({ ...choices, headers, mapping, dateReaders, now });
 
   const [batches, problems] = [[], []];
-  for (let start = 0; start < body.length; start += BATCH_ROWS) {
-    const read = body.slice(start, start + BATCH_ROWS).map(({ row, cells }) => ({ row, ...readRow(cells) }));
-    read.forEach((result, index) => result.problem && problems.push({ ...result, cells: body[start + index].cells }));
-    // As text, a batch costs the main thread little until its turn comes.
-    batches.push(JSON.stringify(read.filter(({ lead }) => lead)));
+  while (body.length) {
+    const good = [];
+    for (const { row, cells } of body.splice(0, BATCH_ROWS)) {
+      const { lead, note, problem } = readRow(cells);
+      if (problem) problems.push({ row, problem, cells });
+      else good.push({ row, lead, note });
+    }
+    // As bytes, a batch passes to the main thread without a copy, and costs it little until its turn comes.
+    batches.push(new TextEncoder().encode(JSON.stringify(good)));
   }
   return {
     ...{ sheet, columns, mapping, batches, invalid: problems.length },
@@ -48,9 +53,11 @@ async function plan({ bytes, choices, now }) {
   };
 }
 
+const movingBatches = (result) => move({ [transferableSymbol]: result.batches.map(({ buffer }) => buffer), [valueSymbol]: result });
+
 /** A refusal does not survive the way between threads as an error, so it goes as data. */
 export default (task) =>
-  plan(task).catch((error) => {
+  plan(task).then(movingBatches, (error) => {
     if (!(error instanceof Refusal)) throw error;
     return { refusal: { code: error.code, message: error.message, extra: error.extra } };
   });

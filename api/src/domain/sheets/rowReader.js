@@ -98,7 +98,7 @@ export function rowReader({ headers, mapping, dateReaders, country, source, keep
     }
     const note = noteSchema.safeParse(keep_unmatched ? unmatched.join('\n') : '');
     if (note.error) return { problem: `The other columns do not fit in a note of ${LIMITS.longText.toLocaleString('en')} characters.` };
-    const lead = { ...data, second_phone: data.second_phone === data.phone ? null : data.second_phone, created_at: typed.created_at ?? now };
+    const lead = { ...data, second_phone: data.second_phone === data.phone ? null : data.second_phone, created_at: typed.created_at };
     return { lead: { ...lead, ...leadKeys(lead) }, note: note.data };
   };
 }

@@ -26,7 +26,6 @@ export function SampleRows({ preview }) {
   const { sample, mapping } = preview;
   if (sample.length === 0) return null;
   const undecided = undecidedColumns(preview).map((index) => mapping[index]);
-  const fields = IMPORT_FIELDS.filter((field) => field !== 'created_at' || mapping.includes(field));
 
   function valueOf(lead, field) {
     if (undecided.includes(field)) return { text: t('sample.undecided'), tone: 'warning' };
@@ -44,7 +43,7 @@ export function SampleRows({ preview }) {
             </Fill>
             <Caption>{t('row', { row: lead.row })}</Caption>
           </Inline>
-          {fields.map((field) => lead[field] != null && <Value key={field} label={columnFieldLabel(field)} {...valueOf(lead, field)} />)}
+          {IMPORT_FIELDS.map((field) => lead[field] != null && <Value key={field} label={columnFieldLabel(field)} {...valueOf(lead, field)} />)}
           {Boolean(lead.note) && <Value label={t('sample.note')} text={lead.note} />}
         </Card>
       ))}
