@@ -2,7 +2,8 @@ import { DATE_ORDERS } from '@admissions/rules';
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { Banner, Caption, Card, Label, OptionRow, Stack } from '../../components';
+import { Banner, ChoiceChips } from '../../components';
+import { Question } from './Question';
 
 /** The indexes of the date columns whose values cannot tell their order, and for which the person has not said it. */
 export const undecidedColumns = ({ columns }) => columns.flatMap(({ dates }, index) => (dates && !dates.order ? [index] : []));
@@ -21,21 +22,14 @@ export function DateOrders({ preview: { columns }, choices, change }) {
       return <Banner key={index} icon={CalendarDays} title={t(`dates.settled.${chosen}`, { header })} message={message} />;
     }
     return (
-      <Card key={index}>
-        <Label>{t('dates.question', { header, example: dates.example })}</Label>
-        <Caption tone={chosen ? 'quiet' : 'warning'}>{t('dates.unknown')}</Caption>
-        <Stack gap={0} role="radiogroup" aria-label={header}>
-          {DATE_ORDERS.map((order) => (
-            <OptionRow
-              key={order}
-              label={inWords(order)}
-              description={t(`dates.${order}`)}
-              selected={order === chosen}
-              onPress={() => choose(index, order)}
-            />
-          ))}
-        </Stack>
-      </Card>
+      <Question key={index} title={t('dates.question', { header, example: dates.example })} help={t(`dates.${chosen ?? 'unknown'}`)} isOpen={!chosen}>
+        <ChoiceChips
+          label={header}
+          options={DATE_ORDERS.map((value) => ({ value, label: inWords(value) }))}
+          value={chosen}
+          onChange={(order) => choose(index, order)}
+        />
+      </Question>
     );
   });
 }

@@ -2,8 +2,9 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, ChoiceChip, Inline, Label, SelectSheet } from '../../components';
+import { ChoiceChip, Inline, SelectSheet } from '../../components';
 import { useCounsellorChoices } from '../Handover/CounsellorPicker';
+import { Question } from './Question';
 
 /** The counsellors who share an admin's import. The first one settles the organisation. */
 export function OwnersChoice({ value, onChange }) {
@@ -15,9 +16,7 @@ export function OwnersChoice({ value, onChange }) {
   const others = options.filter((option) => !chosen.includes(option) && chosen.every((one) => one.counsellor.org_id === option.counsellor.org_id));
 
   return (
-    <Card>
-      <Label>{t('owners.title')}</Label>
-      <Caption tone={ids.length > 0 ? 'quiet' : 'warning'}>{t('owners.help')}</Caption>
+    <Question title={t('owners.title')} help={t('owners.help')} isOpen={ids.length === 0}>
       <Inline wrap>
         {chosen.map(({ value: id, label }) => (
           <ChoiceChip
@@ -39,6 +38,6 @@ export function OwnersChoice({ value, onChange }) {
           onClose={() => setAdding(false)}
         />
       )}
-    </Card>
+    </Question>
   );
 }
