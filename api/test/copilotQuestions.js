@@ -89,6 +89,7 @@ export const QUESTIONS = [
   ['what is the status of Tanvi Shah', explains('Tanvi Shah')],
   ["why isn't Yash a priority", explains('Yash Srivastava')],
   ["why is Nikhil's score so low", explains('Nikhil Reddy')],
+  ['why is nikhil ranked so low', explains('Nikhil Reddy')],
   ['Is Zoya Siddiqui lost?', explains('Zoya Siddiqui')],
   ['how is Ananya doing with her visa', explains('Ananya Iyer', 'visa')],
 

@@ -9,6 +9,7 @@ import { isCapitalised, isPossessive, keyOfWords, typedText, withoutPossessive, 
 
 const MOST_NAMES_TRIED = 4;
 const YES_OR_NO = /^(is|was|has|does|did)$/;
+const DEGREE = /^(so|such|very|low|high|highly|ranked|applications?|\d{1,3})$/;
 
 /** What no answer may do, whoever reads the question. */
 export function refusalOf(question) {
@@ -34,6 +35,12 @@ function capitalisedPart(words) {
   return run.length > 0 && run.length < words.length ? [run] : [];
 }
 
+/** In "why is manav so low" no capital ends the name. The whole is tried first, since Low is a surname too. */
+function partBeforeDegree(words) {
+  const end = words.findIndex(({ key }) => DEGREE.test(key));
+  return end > 0 ? [words.slice(0, end)] : [];
+}
+
 /** The runs of words that could be a student's name. "Kate North" may be one, even where North is a region; "in North" is not. */
 function possibleNames(parts) {
   const isPlace = (part) => is(part, 'named') && !part.meanings[0].name && is(parts[parts.indexOf(part) - 1], 'place', 'cue');
@@ -41,7 +48,7 @@ function possibleNames(parts) {
     is(part, 'unknown', 'contact') || (is(part, 'named') && (!isPlace(part) || is(parts[parts.indexOf(part) + 1], 'unknown')));
   return stretchesOf(parts, isPartOfName)
     .map((words) => words.slice(0, words.findIndex(isPossessive) + 1 || words.length))
-    .flatMap((words) => [words, ...capitalisedPart(words)])
+    .flatMap((words) => [words, ...capitalisedPart(words), ...partBeforeDegree(words)])
     .slice(0, MOST_NAMES_TRIED);
 }
 
@@ -49,7 +56,7 @@ function possibleNames(parts) {
 const isClaim = (part) =>
   is(part, 'explain', 'negation', 'alternative', 'but') ||
   ['status', 'priority', 'open', 'never_contacted'].some((key) => part.filter?.[key]) ||
-  /^(so|such|very|low|high|highly|ranked|applications?|\d{1,3})$/.test(part.words[0].key);
+  DEGREE.test(part.words[0].key);
 
 async function readAboutStudent(user, question, parts, intent) {
   let missed = null;
