@@ -3,8 +3,9 @@ import { adjustedCounts, listedTasks, savedHome } from '../services/caseload/vie
 import { deviceTimeZone } from '../services/device/timeZone';
 import { isTaskChange } from '../services/outbox/changes';
 import { useAccount, useChanges } from './reading/useAccount';
-import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
+import { TIME_SENSITIVE, usePrefersSaved, useSavedData } from './reading/useSavedData';
 import { statusOf, useServerRecord } from './reading/useServerRead';
+import { useNow } from './useNow';
 
 function withChanges(home, changes, scope) {
   return {

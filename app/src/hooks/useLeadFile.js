@@ -2,8 +2,9 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { rescored } from '../services/caseload/views';
 import { recordsOf, withFileChanges, withNewest } from '../services/outbox/changes';
 import { useAccount, useChanges, useIsUnsent } from './reading/useAccount';
-import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedFile } from './reading/useSavedData';
+import { TIME_SENSITIVE, usePrefersSaved, useSavedFile } from './reading/useSavedData';
 import { pagingOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
+import { useNow } from './useNow';
 
 const NO_ITEMS = [];
 const OLDER_PAGE = 200;
@@ -50,7 +51,7 @@ export function useFileAtHand(id) {
 
 /** Starts from the page inside the file. Scrolling reads the list from its top, so that nothing added since can leave a gap. */
 function useFileList(id, name, { path, params, timeField }) {
-  const { data: file, ...status } = useFile(id, { refetchOnMount: false });
+  const { data: file, ...status } = useFile(id, { refetchOnMount: false, retryOnMount: false });
   const [scrolledId, setScrolledId] = useState(null);
   const scrolled = Boolean(file?.next_cursors[name]) && scrolledId === id;
   const older = useServerList(path, { ...params, lead_id: file?.id, limit: OLDER_PAGE }, { enabled: scrolled });

@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 import { findLeads, suggestionsFrom, withNewLeads } from '../services/caseload/views';
 import { isLeadChange, recordsOf } from '../services/outbox/changes';
 import { useChanges } from './reading/useAccount';
-import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData } from './reading/useSavedData';
+import { TIME_SENSITIVE, usePrefersSaved, useSavedData } from './reading/useSavedData';
 import { listStatusOf, useServerList, useServerRecord } from './reading/useServerRead';
 import { useAfterPause } from './useAfterPause';
+import { useNow } from './useNow';
 
 /** Saved leads answer each keystroke at once; the server is asked when typing pauses. */
 export function useLeadList(givenFilters = {}) {

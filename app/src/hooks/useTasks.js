@@ -3,8 +3,9 @@ import { adjustedCounts, countGroups, groupTasks, listedTasks } from '../service
 import { deviceTimeZone } from '../services/device/timeZone';
 import { compareTasks, isTaskChange, recordsOf, withTaskChanges } from '../services/outbox/changes';
 import { useAccount, useChanges, useIsUnsent } from './reading/useAccount';
-import { TIME_SENSITIVE, useNow, usePrefersSaved, useSavedData, useSavedFile, useSavedFileHolding } from './reading/useSavedData';
+import { TIME_SENSITIVE, usePrefersSaved, useSavedData, useSavedFile, useSavedFileHolding } from './reading/useSavedData';
 import { listStatusOf, statusOf, useServerList, useServerRecord } from './reading/useServerRead';
+import { useNow } from './useNow';
 
 const NO_TASKS = [];
 

@@ -214,7 +214,7 @@ describe('tasks', () => {
 
 test('recoil holds the filters and recent items under React 19, and forgets them for the next account', async () => {
   await phone.signIn('counsellor');
-  const view = await renderData((hooks) => ({ ...hooks.useLeadFilters(), recent: hooks.useRecentItems() }));
+  const view = await renderData((hooks) => ({ ...hooks.useLeadFilters(), recent: { items: hooks.useRecentItems(), ...hooks.useRecentActions() } }));
   view.now().setFilters({ q: 'Asha', city: 'Pune' });
   view.now().changeFilters({ city: '' });
   view.now().recent.open({ record_type: 'lead', record_id: 'one', title: 'Asha' });

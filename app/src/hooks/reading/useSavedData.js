@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useOnline } from '../useOnline';
 import { useAccount, useObservable } from './useAccount';
 
@@ -6,16 +6,6 @@ const MINUTE_MS = 60_000;
 
 /** Scores lapse and tasks fall due with no event to say so. */
 export const TIME_SENSITIVE = { refetchInterval: MINUTE_MS };
-
-/** The time, renewed often enough for task groups and scores. */
-export function useNow() {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS / 2);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
 
 /** The saved caseload. `kept` is false for an account that has none, whose reads are each saved as they come instead. */
 export function useSavedData() {

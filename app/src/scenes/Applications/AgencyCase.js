@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, confirm, MenuRow, showError, showToast, useActionMenu } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
-import { useRecentItems } from '../../hooks/useRecentItems';
+import { useRecentActions } from '../../hooks/useRecentItems';
 import { useWrite } from '../../hooks/useWrite';
 import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 import { courseOf } from './ApplicationCard';
@@ -17,7 +17,7 @@ export function AgencyCase({ application, user, onRefresh }) {
   const { t } = useTranslation('applications');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { open, drop } = useRecentItems();
+  const { open, drop } = useRecentActions();
   const { write } = useWrite();
   const openMenu = useActionMenu();
   const disabledReason = useChangeBlocker();

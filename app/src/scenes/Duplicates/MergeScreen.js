@@ -22,7 +22,7 @@ import {
   Subline,
 } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
-import { useRecentItems } from '../../hooks/useRecentItems';
+import { useRecentActions } from '../../hooks/useRecentItems';
 import { useSession } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
 import { formatDate } from '../../locales/dates';
@@ -50,7 +50,7 @@ function MergeForm({ files }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { write, busy } = useWrite();
-  const { drop } = useRecentItems();
+  const { drop } = useRecentActions();
   const otherThan = (file) => files.find(({ id }) => id !== file.id);
   const whyNotKept = (file) => !mayDeleteLead(user, otherThan(file)) && t('merge.notYours', { owner: otherThan(file).owner_name });
   // The older file is offered first, since its date is that of the first enquiry.

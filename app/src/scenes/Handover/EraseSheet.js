@@ -2,14 +2,14 @@ import { fullName } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Body, confirm, showToast } from '../../components';
-import { useRecentItems } from '../../hooks/useRecentItems';
+import { useRecentActions } from '../../hooks/useRecentItems';
 import { useWrite } from '../../hooks/useWrite';
 import { DecisionSheet } from './DecisionSheet';
 
 export function EraseSheet({ lead, onClose, onErased }) {
   const { t } = useTranslation('handover');
   const { write } = useWrite();
-  const { drop } = useRecentItems();
+  const { drop } = useRecentActions();
   const title = t('erase.title', { name: fullName(lead) });
 
   async function erase() {

@@ -7,8 +7,7 @@ import { AddDisc, QueryState, Screen, ScrollBody, Stack } from '../../components
 import { useHome } from '../../hooks/useHome';
 import { ApplicationCard } from '../Applications/ApplicationCard';
 import { useContact } from '../Contact/useContact';
-import { LeadRow } from '../Leads/LeadRow';
-import { QuickAddButton } from '../Leads/QuickAddButton';
+import { WorkingLeadRow } from '../Leads/WorkingLeadRow';
 import { useOpenLead } from '../Student/useOpenLead';
 import { TaskRow } from '../Tasks/TaskRow';
 import { DaySummary } from './DaySummary';
@@ -61,13 +60,7 @@ export function HomeScreen({ navigation }) {
                 {...section('priority')}
                 shown={TOP_LEADS}
                 emptyIcon={Flame}
-                renderRow={(lead) => (
-                  <LeadRow
-                    lead={lead}
-                    onPress={() => openLead(lead)}
-                    trailing={<QuickAddButton lead={lead} onCall={() => contact(lead, 'call')} />}
-                  />
-                )}
+                renderRow={(lead) => <WorkingLeadRow lead={lead} onOpen={openLead} contact={contact} />}
               />
             </Stack>
           )}

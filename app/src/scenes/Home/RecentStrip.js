@@ -9,7 +9,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Icon, Label, SectionHeading, showToast, Stack, Touchable } from '../../components';
 import { useApplication } from '../../hooks/useApplication';
 import { useLeadFile } from '../../hooks/useLeadFile';
-import { useRecentItems } from '../../hooks/useRecentItems';
+import { useRecentActions, useRecentItems } from '../../hooks/useRecentItems';
 import { useTask } from '../../hooks/useTasks';
 
 const SHOWN = 5;
@@ -26,7 +26,7 @@ const GONE_MESSAGES = { removed: 'state.removed', not_available: 'state.notAvail
 function GoneWatcher({ item: { record_type, record_id } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { drop } = useRecentItems();
+  const { drop } = useRecentActions();
   const { useRecord } = RECORDS[record_type];
   const { data, error } = useRecord(record_id);
   const message = GONE_MESSAGES[error?.code];
@@ -46,7 +46,7 @@ export function RecentStrip() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { gutter } = useTheme();
-  const items = useRecentItems().items.slice(0, SHOWN);
+  const items = useRecentItems().slice(0, SHOWN);
   const [tapped, setTapped] = useState(null);
   const isFocused = useIsFocused();
   useEffect(() => {

@@ -15,10 +15,10 @@ import { ActiveFilters, activeFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
 import { BULK_ACTIONS, LEAD_MENU } from './leadMenu';
 import { LeadRow } from './LeadRow';
-import { QuickAddButton } from './QuickAddButton';
 import { useKeptPlace } from './useKeptPlace';
 import { useMenuEntries } from './useMenuEntries';
 import { useSelection } from './useSelection';
+import { WorkingLeadRow } from './WorkingLeadRow';
 
 function useEmptyState(canEdit, addLead) {
   const { t } = useTranslation('leads');
@@ -64,14 +64,7 @@ export function LeadList({ frame }) {
   const empty = useEmptyState(canEdit, addLead);
 
   function renderLead(lead) {
-    if (!selection.isOn)
-      return (
-        <LeadRow
-          lead={lead}
-          onPress={() => openLead(lead)}
-          trailing={canEdit && <QuickAddButton lead={lead} onCall={() => contact(lead, 'call')} />}
-        />
-      );
+    if (!selection.isOn) return <WorkingLeadRow lead={lead} onOpen={openLead} contact={canEdit && contact} />;
     const toggle = () => (selection.has(lead) ? selection.remove(lead) : selection.add([lead]));
     return (
       <LeadRow lead={lead} onPress={toggle} leading={<Checkbox hideLabel label={fullName(lead)} value={selection.has(lead)} onChange={toggle} />} />

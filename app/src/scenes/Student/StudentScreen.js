@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen, Segments } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
-import { useRecentItems } from '../../hooks/useRecentItems';
+import { useRecentActions } from '../../hooks/useRecentItems';
 import { useSession } from '../../hooks/useSession';
 import { SEGMENTS } from './segments';
 import { StudentHeader } from './StudentHeader';
@@ -15,7 +15,7 @@ import { useStudentMenu } from './useStudentMenu';
 const LONG_NAME = 20;
 
 function useRememberOpened(file) {
-  const { open } = useRecentItems();
+  const { open } = useRecentActions();
   const isFocused = useIsFocused();
   const title = fullName(file);
   useEffect(() => {

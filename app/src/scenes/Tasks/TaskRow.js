@@ -1,9 +1,11 @@
 import { dueChoices, taskGroup } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
 import Redo from 'lucide-react-native/icons/redo';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Caption, Card, Checkbox, Fill, Icon, Inline, Strong, Subline, Touchable } from '../../components';
+import { useNow } from '../../hooks/useNow';
 import { DateColumn } from './DateColumn';
 import { SwipeToComplete } from './SwipeToComplete';
 import { TaskTags } from './TaskTags';
@@ -11,11 +13,11 @@ import { useTaskActions } from './useTaskActions';
 
 const DATE_TONES = { overdue: 'danger', today: 'primary', upcoming: 'primary', done: 'quiet' };
 
-function OneTask({ task, hideStudent }) {
+const OneTask = memo(function OneTask({ task, hideStudent }) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
-  const group = taskGroup(task, new Date());
+  const group = taskGroup(task, useNow());
   const { title } = task;
   const isDue = group === 'today' || group === 'overdue';
   const open = () => navigation.navigate('Task', { id: task.id });
@@ -49,7 +51,7 @@ function OneTask({ task, hideStudent }) {
   );
 
   return mayChange && !task.done ? <SwipeToComplete onComplete={toggleDone}>{card}</SwipeToComplete> : card();
-}
+});
 
 /** Keyed, because a list that recycled the row would hand one task's swipe to another. */
 export const TaskRow = (props) => <OneTask key={props.task.id} {...props} />;

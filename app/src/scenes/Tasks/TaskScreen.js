@@ -23,7 +23,7 @@ import {
   showToast,
   Stack,
 } from '../../components';
-import { useRecentItems } from '../../hooks/useRecentItems';
+import { useRecentActions } from '../../hooks/useRecentItems';
 import { useTask } from '../../hooks/useTasks';
 import { useWrite } from '../../hooks/useWrite';
 import { formatDateTime } from '../../locales/dates';
@@ -53,7 +53,7 @@ function TaskDetail({ task, refresh, navigation }) {
   const { t } = useTranslation('tasks');
   const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
   const { write } = useWrite();
-  const { open } = useRecentItems();
+  const { open } = useRecentActions();
   const group = taskGroup(task, new Date());
 
   useEffect(() => {
