@@ -57,6 +57,33 @@ test('a burst of changes costs a few refreshes and syncs, and the last is not mi
   expect(fetchCounts([list, sync])).toEqual([fetches + 1, syncs + 1]);
 });
 
+test('a long burst is refreshed ever less often, and a change after it at once', async () => {
+  const list = show('/leads');
+  for (let count = 0; count < 200; count += 1) {
+    push.emit({ type: 'lead', lead_id: ASHA });
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  await jest.advanceTimersByTimeAsync(10_000);
+  const [fetches] = fetchCounts([list]);
+  expect(fetches).toBeLessThan(10);
+  push.emit({ type: 'lead', lead_id: ASHA });
+  await jest.advanceTimersByTimeAsync(100);
+  expect(list).toHaveBeenCalledTimes(fetches + 1);
+});
+
+test("a write's own refresh covers the news before it, but not the news after it", async () => {
+  const list = show('/leads');
+  await jest.advanceTimersByTimeAsync(100);
+  push.emit({ type: 'lead', lead_id: ASHA });
+  live.refreshAll();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(list).toHaveBeenCalledTimes(2);
+  live.refreshAll();
+  push.emit({ type: 'lead', lead_id: ASHA });
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(list).toHaveBeenCalledTimes(4);
+});
+
 test('a change during a slow fetch is fetched again once that has ended', async () => {
   const list = show('/leads', null, () => new Promise((resolve) => setTimeout(resolve, 5000, { data: [] })));
   push.emit({ type: 'lead', lead_id: ASHA });

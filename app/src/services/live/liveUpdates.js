@@ -5,7 +5,7 @@ import { refreshScreens } from '../queries';
 import { leadOfRead } from '../reads';
 import { createThrottle } from './throttle';
 
-const REST_MS = { counsellor: 500, other: 3000, sync: 3000 };
+const REST_MS = { counsellor: 500, other: 3000, longest: 5000, sync: 3000 };
 const RECHECK_USER_MS = 60_000;
 const ROUTINE_SYNC_MS = 5 * 60_000;
 
@@ -13,16 +13,20 @@ const ROUTINE_SYNC_MS = 5 * 60_000;
 export function createLiveUpdates({ push, sync, outbox, recheckUser, keepsCaseload }) {
   const changedLeads = new Set();
   const syncs = createThrottle(sync, () => REST_MS.sync);
-  // An admin hears of every lead in the organisation, so their screens rest longer between refreshes.
-  const refreshes = createThrottle(refreshChanged, () => (keepsCaseload() ? REST_MS.counsellor : REST_MS.other));
+  // An admin hears of every lead in the organisation, so their screens rest longer. Everyone's rest doubles while a burst lasts.
+  const restMs = (streak) => Math.min(REST_MS.longest, (keepsCaseload() ? REST_MS.counsellor : REST_MS.other) * 2 ** streak);
+  const refreshes = createThrottle(refreshChanged, restMs);
   let stops = [];
 
   function refreshChanged() {
+    if (changedLeads.size === 0) return;
     refreshScreens((query) => !leadOfRead(query) || changedLeads.has(leadOfRead(query)));
     changedLeads.clear();
   }
 
   function refreshAll() {
+    // This covers the news that is waiting, which is often the echo of this device's own write.
+    changedLeads.clear();
     refreshScreens();
     syncs.request();
   }
