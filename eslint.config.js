@@ -20,6 +20,25 @@ const zones = [
   { target: 'rules', from: ['api', 'app'] },
 ];
 
+const NOT_ON_PHONES = "Hermes or React Native lacks this, or cannot be relied on for it. Only the browser's tests would pass.";
+
+const PHONE_GLOBALS = `AbortController AbortSignal Blob FormData URL URLSearchParams WebSocket
+  clearInterval clearTimeout console fetch performance queueMicrotask setInterval setTimeout structuredClone`.split(/\s+/);
+
+const MISSING_ON_PHONES = [
+  'MemberExpression[object.name="Intl"]:not([property.name=/^(Collator|DateTimeFormat|NumberFormat)$/])',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="URL"][property.name=/^(canParse|parse)$/]',
+  'MemberExpression[property.name=/^(toSorted|fromAsync|randomUUID|subtle|isSubsetOf|isSupersetOf|isDisjointFrom|symmetricDifference)$/]',
+  // Iterator helpers, as in map.values().filter(…).
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]:not([property.name="next"])',
+].map((selector) => ({ selector, message: NOT_ON_PHONES }));
+
+const WORK_AT_LOAD = {
+  selector: 'Program > ExpressionStatement',
+  message: 'Metro loads a module only when an export is first used. Import this one in app/index.js and list it in eslint.config.js.',
+};
+
 export default [
   { ignores: ['app/dist/', 'app/viewer/dist/', 'app/android/', 'app/ios/', 'build/', 'data/', 'test-results/', 'playwright-report/'] },
   js.configs.recommended,
@@ -56,6 +75,30 @@ export default [
         { name: 'lucide-react-native', message: "Import each icon from 'lucide-react-native/icons/NAME', or Metro bundles them all." },
       ],
     },
+  },
+  {
+    files: ['app/src/**', 'rules/src/**'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...Object.keys(globals['shared-node-browser'])
+          .filter((name) => !PHONE_GLOBALS.includes(name))
+          .map((name) => ({ name, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-syntax': ['error', ...MISSING_ON_PHONES, WORK_AT_LOAD],
+    },
+  },
+  {
+    // app/index.js loads the first three. The work of the other two matters only once they are used.
+    files: inside('app/src', [
+      'locales/index.js',
+      'services/device/alerts.js',
+      'services/reminders/accountAlerts.js',
+      'services/documentUploads.js',
+      'recoil/recoil.js',
+    ]),
+    rules: { 'no-restricted-syntax': ['error', ...MISSING_ON_PHONES] },
   },
   { files: ['app/test/**', 'app/__mocks__/**', 'app/**/*.test.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];
