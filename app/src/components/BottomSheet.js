@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform } from 'react-native';
+import { Animated, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { IconButton } from './Button';
 import { DialogHost } from './DialogHost';
 import { Fill, Inline } from './Layout';
+import { Overlay } from './Overlay';
 import { Footer } from './Screen';
 import { ScrollBody } from './ScrollBody';
 import { Heading } from './Text';
@@ -20,7 +21,7 @@ function OpenSheet({ title, onClose, footer, tall, gap = 12, scrollRef, children
   }, [rise]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <Scrim behavior="padding">
         <Outside
           aria-hidden
@@ -49,7 +50,7 @@ function OpenSheet({ title, onClose, footer, tall, gap = 12, scrollRef, children
         </Panel>
       </Scrim>
       <DialogHost />
-    </Modal>
+    </Overlay>
   );
 }
 

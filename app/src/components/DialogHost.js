@@ -1,11 +1,12 @@
 import { useEffect, useId, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from './Button';
 import { dialogStore } from './dialogs';
 import { Input, InputBox } from './Input';
 import { Stack } from './Layout';
+import { Overlay } from './Overlay';
 import { Body, Heading, Label } from './Text';
 
 const PANEL_CONTENT = { padding: 20, gap: 16 };
@@ -16,7 +17,7 @@ function Dialog({ title, message, typedWord, choices, answer }) {
   const isLocked = Boolean(typedWord) && typed.trim().toUpperCase() !== typedWord.toUpperCase();
   const prompt = t('confirm.typeWord', { word: typedWord });
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={() => answer(null)}>
+    <Overlay aria-label={title} onRequestClose={() => answer(null)}>
       <Scrim behavior="padding">
         <Panel>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={PANEL_CONTENT}>
@@ -43,7 +44,7 @@ function Dialog({ title, message, typedWord, choices, answer }) {
           </ScrollView>
         </Panel>
       </Scrim>
-    </Modal>
+    </Overlay>
   );
 }
 
