@@ -2,11 +2,14 @@ import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 import { preferences } from './preferences';
 
 const knownVaults = () => JSON.parse(preferences.get('vaults') ?? '[]');
+const openedStores = new Map();
 
 /** An encrypted store of JSON values, one to a key, so that a read or a write costs the same however much it holds. */
 export async function openVault({ name, key: encryptionKey }) {
-  preferences.set('vaults', JSON.stringify([...new Set([...knownVaults(), name])]));
+  // Reopening writes nothing, so that it works on a full disk.
+  if (!knownVaults().includes(name)) preferences.set('vaults', JSON.stringify([...knownVaults(), name]));
   let store = createMMKV({ id: name, encryptionKey, encryptionType: 'AES-256', recoveryStrategy: 'recover-on-error' });
+  openedStores.set(name, store);
   const turns = {};
   const read = (key) => {
     const text = store?.getString(key);
@@ -38,10 +41,17 @@ export async function openVault({ name, key: encryptionKey }) {
   };
 }
 
-/** Deletes every vault whose name starts with `prefix`. Close them first. */
+/**
+ * Deletes every vault whose name starts with `prefix`. Close them first.
+ * One opened in this run is emptied now, and its file goes in a later run: deleting it would free the native store,
+ * which the library goes on calling each time the app returns to the front.
+ */
 export async function deleteVaults(prefix) {
-  knownVaults()
-    .filter((name) => name.startsWith(prefix))
-    .forEach((name) => deleteMMKV(name));
-  preferences.set('vaults', JSON.stringify(knownVaults().filter((name) => !name.startsWith(prefix))));
+  for (const name of knownVaults().filter((known) => known.startsWith(prefix))) {
+    if (openedStores.has(name)) openedStores.get(name).clearAll();
+    else {
+      deleteMMKV(name);
+      preferences.set('vaults', JSON.stringify(knownVaults().filter((known) => known !== name)));
+    }
+  }
 }
