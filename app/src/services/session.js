@@ -6,6 +6,7 @@ import { watchNetwork } from './network';
 import { createObservable } from './observable';
 import { queryClient } from './queries';
 import { asStorageError } from './RequestError';
+import { revokeSession, watchRevocations } from './revocations';
 import { sessionSecrets } from './storage/keystore';
 import { preferences } from './storage/preferences';
 import { deleteVaults } from './storage/vault';
@@ -38,19 +39,24 @@ async function open(stored) {
   account.start();
 }
 
+const runCleanUps = () => Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp()));
+const clearDevice = () => Promise.allSettled([deleteVaults(SAVED_DATA), runCleanUps()]);
+
 async function close(account, endedBy) {
   if (!account || account !== session.get().account) return;
   credentials = null;
   await Promise.allSettled([account.close(), sessionSecrets.remove('session')]);
   update({ user: null, account: null, endedBy });
   queryClient.clear();
-  await Promise.allSettled([deleteVaults(SAVED_DATA), ...[...cleanUps].map(async (cleanUp) => cleanUp())]);
+  await clearDevice();
 }
 
 async function restore() {
   try {
     const stored = await sessionSecrets.get('session');
-    if (stored && !credentials) await open(JSON.parse(stored));
+    // The app may have been killed halfway through a sign-out.
+    if (!stored) await clearDevice();
+    else if (!credentials) await open(JSON.parse(stored));
   } catch (error) {
     console.warn('The saved session could not be opened.', error.message);
   }
@@ -59,10 +65,10 @@ async function restore() {
 
 /** Reopens the saved session with no request, and returns the function that stops all background work. */
 export function startSession() {
-  const stopWatchingNetwork = watchNetwork();
+  const stops = [watchNetwork(), watchRevocations()];
   inTurn(restore).then(refreshUser);
   return () => {
-    stopWatchingNetwork();
+    stops.forEach((stop) => stop());
     return inTurn(() => {
       credentials = null;
       return session.get().account?.close();
@@ -80,7 +86,7 @@ export async function signIn({ email, password, portal = session.get().portal })
   const { data } = await request({ method: 'POST', path: '/auth/login', body: { email, password, portal } });
   await inTurn(async () => {
     await close(session.get().account, null);
-    await deleteVaults(SAVED_DATA);
+    await Promise.all([deleteVaults(SAVED_DATA), runCleanUps()]);
     const stored = { token: data.token, user: data.user, savedData: newVaultSecret(SAVED_DATA) };
     await sessionSecrets.set('session', JSON.stringify(stored));
     await open(stored);
@@ -94,8 +100,8 @@ export async function signIn({ email, password, portal = session.get().portal })
 /** Unsent work stays for the account's next sign-in. */
 export function signOut() {
   const { account } = session.get();
-  // Poor signal must not keep anyone signed in. A token that the server never hears about lapses there unused.
-  if (credentials) request({ method: 'POST', path: '/auth/logout', token: credentials.token }).catch(() => {});
+  // Not awaited: poor signal must not keep anyone signed in.
+  if (credentials) revokeSession(credentials.token);
   return inTurn(() => close(account, null));
 }
 

@@ -137,10 +137,10 @@ test.each([
   await endSession();
   await eventually(() => expect(cleanUp).toHaveBeenCalledTimes(1));
   expect(diskText()).not.toContain(lead.id);
-  expect([...globalThis.fakeKeychain.keys()]).toEqual([`org.admissions.outbox-${api.user.id}`]);
   await eventually(() => expect(phone.link.openSockets()).toBe(0));
 
   phone.goOnline();
+  await eventually(() => expect([...globalThis.fakeKeychain.keys()]).toEqual([`org.admissions.outbox-${api.user.id}`]));
   await signInAndSync('newcomer');
   expect([phone.saved.leads.size, phone.saved.tasks.size, phone.account.recent.items.get()]).toEqual([0, 0, []]);
 });

@@ -1,5 +1,6 @@
 /** @jest-environment node */
 import { diskText, eventually, setUpPhone, someLead } from '../support/phone';
+import { clientOf } from '../support/standIn';
 
 const phone = setUpPhone();
 let admin;
@@ -9,6 +10,9 @@ beforeAll(async () => {
 });
 
 const current = () => phone.services.session.get();
+/** How many values each store of saved data holds. */
+const savedStores = () => [...globalThis.fakeDisk.stores].filter(([name]) => name.startsWith('saved-')).map(([, { values }]) => values.size);
+const storedToken = () => JSON.parse(globalThis.fakeKeychain.get('org.admissions.session').password).token;
 
 test.each([
   ['counsellor', 'admin', 'portal_mismatch'],
@@ -52,7 +56,9 @@ test('deactivation signs the phone out by itself and clears it, but keeps the qu
   await phone.writes.createLead(someLead({ last_name: 'Unsent' }));
   await admin.patch(`/accounts/${id}`, { status: 'deactivated' });
   await eventually(() => expect(current().user).toBeNull());
-  await eventually(() => expect(diskText()).not.toContain('saved-'));
+  await eventually(() => expect(savedStores()).toEqual([0]));
+  await phone.restart();
+  expect(savedStores()).toEqual([]);
   expect(diskText()).toContain('Unsent');
 });
 
@@ -63,4 +69,27 @@ test('deleting the account discards unsent work and signs out', async () => {
   await phone.services.deleteAccount();
   expect(current().user).toBeNull();
   expect(diskText()).not.toContain('Unsent');
+});
+
+test('a sign-out with no signal reaches the server later, after a restart too, and the token is then forgotten', async () => {
+  await phone.signIn('counsellor');
+  const token = storedToken();
+  const holder = clientOf(phone.server.url, token);
+  phone.goOffline();
+  await phone.services.signOut();
+  await phone.restart();
+  expect(current().user).toBeNull();
+  await holder.get('/me');
+
+  phone.goOnline();
+  await eventually(() => expect(JSON.stringify([...globalThis.fakeKeychain])).not.toContain(token));
+  await expect(holder.get('/me')).rejects.toThrow('signed_out');
+});
+
+test('a sign-out that was cut short is finished at the next start', async () => {
+  await phone.signIn('counsellor');
+  await eventually(() => expect(phone.saved.syncedAsOf).toBeGreaterThan(0));
+  globalThis.fakeKeychain.delete('org.admissions.session');
+  await phone.restart();
+  expect(savedStores()).toEqual([]);
 });

@@ -27,6 +27,9 @@ export const sessionSecrets = {
   },
 };
 
+/** Secrets that the device's next user must not be able to read. */
+export const guardedSecrets = sessionSecrets;
+
 /** A secret that outlives sessions, made by `create` the first time it is asked for. */
 export async function lastingSecret(name, create) {
   const known = await secrets.get(name);

@@ -7,6 +7,14 @@ export const sessionSecrets = {
   remove: async (name) => sessionStorage.removeItem(`admissions.${name}`),
 };
 
+/** Whoever uses the tab next can read its storage, so these stay in memory. */
+const inMemory = new Map();
+export const guardedSecrets = {
+  get: async (name) => inMemory.get(name) ?? null,
+  set: async (name, value) => inMemory.set(name, value),
+  remove: async (name) => inMemory.delete(name),
+};
+
 export const lastingSecret = (name, create) =>
   navigator.locks.request(`secret.${name}`, () => {
     if (!preferences.get(name)) preferences.set(name, create());
