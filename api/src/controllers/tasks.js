@@ -39,7 +39,7 @@ export const taskRoutes = [
     path: '/tasks/:id',
     summary: 'Edit, complete or reopen a task',
     access: 'work_leads',
-    body: taskSchema.partial().extend({ ...editFields, ...completionFields, ...unchangeable('assignee_id') }),
+    body: taskSchema.partial().extend({ ...editFields, ...completionFields, change_id: optional(recordId()), ...unchangeable('assignee_id') }),
     handle: async ({ user, id, body }) => ({ data: await editTask(user, id, body) }),
   },
   {

@@ -34,6 +34,15 @@ describe('saving', () => {
     expect(phone.queue).toEqual([]);
   });
 
+  test('the app still opens on its saved data and queue when the disk is full', async () => {
+    phone.goOffline();
+    await note('Before it filled');
+    globalThis.fakeDisk.full = true;
+    await phone.restart();
+    globalThis.fakeDisk.full = false;
+    expect(phone.queue).toMatchObject([{ body: { body: 'Before it filled' } }]);
+  });
+
   test("mistakes are told offline, by the server's rules, and phones are made whole", async () => {
     phone.goOffline();
     await expect(phone.writes.createLead({ first_name: 'Asha', phone: '12345' })).rejects.toMatchObject({ fields: { phone: expect.any(String) } });
@@ -66,6 +75,17 @@ describe('replaying', () => {
     await phone.drain();
     expect(phone.link.log.filter(({ path }) => path === '/notes').map(({ status }) => status)).toEqual([201, 200, 200, 200]);
     expect(await notesOnServer()).toEqual(['Only once']);
+  });
+
+  test('a completion whose reply was lost does not undo a later reopening', async () => {
+    const task = await api.post('/tasks', { title: 'Chase the bank', due_at: inHours(2) });
+    phone.link.fate = (request) => (isWrite(request) ? 'dropReply' : undefined);
+    await phone.writes.setTaskDone(task.id, true);
+    await eventually(async () => expect((await api.get(`/tasks/${task.id}`)).done).toBe(true));
+    await api.patch(`/tasks/${task.id}`, { done: false });
+    phone.goOnline();
+    await phone.drain();
+    expect((await api.get(`/tasks/${task.id}`)).done).toBe(false);
   });
 
   test.each(['serverError', 'rateLimit', 'wifiSignInPage', 'proxyNotFound'])('%s is retried by itself, and holds its place', async (mishap) => {

@@ -52,7 +52,14 @@ function completion(user, done, doneAt) {
   return { done_at: new Date(Math.min(millis(doneAt ?? clock.now()), clock.now())), done_by: user.id };
 }
 
-export async function editTask(user, id, { done_at, ...edit }) {
+/** With a `change_id` the edit is made once, so that a late repeat cannot undo what has happened since. */
+export async function editTask(user, id, { change_id, ...edit }) {
+  const create = () => applyEdit(user, id, edit);
+  if (!change_id) return create();
+  return (await createOnce(user, 'task_change', change_id, { create, read: () => readTask(user, id) })).data;
+}
+
+async function applyEdit(user, id, { done_at, ...edit }) {
   const task = await lockTask(user, id);
   const formerLeadId = task.lead_id;
   const changes = editedFields(task, edit);

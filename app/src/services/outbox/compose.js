@@ -72,7 +72,7 @@ export function composeCompletion(id, done, task) {
   const { pending, refusal, ...before } = task ?? { id };
   return {
     kind: 'completion',
-    body: { id, done, ...(done && { done_at }) },
+    body: { id, change_id: newId(), done, ...(done && { done_at }) },
     student: before.lead_name ?? null,
     before,
     record: { ...before, done, done_at },
