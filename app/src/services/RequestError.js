@@ -28,6 +28,6 @@ export class RequestError extends Error {
 }
 
 /** An error that the app raises itself, such as `offline`. */
-export const localError = (code) => new RequestError({ status: 0, code, message: i18next.t(`unsent:errors.${code}`) });
+export const localError = (code, status = 0) => new RequestError({ status, code, message: i18next.t(`unsent:errors.${code}`) });
 
 export const asStorageError = (error) => (error instanceof RequestError ? error : localError('not_stored'));

@@ -19,13 +19,16 @@ function unreachable() {
 /** The error for an answer that is not a success. One that is not in our shape came from a proxy or a Wi-Fi sign-in page. */
 export function errorFromAnswer(status, answer) {
   if (answer?.ok === false && answer.code !== 'unavailable') return new RequestError({ ...answer, status, message: answer.error });
-  if (status === 401) return new RequestError({ ...localError('signed_out').toJSON(), status });
-  if (status === 413) return new RequestError({ ...localError('too_large').toJSON(), status });
+  if (status === 401) return localError('signed_out', status);
+  if (status === 413) return localError('too_large', status);
   return unreachable();
 }
 
-/** Resolves with the whole answer, `{ ok, data, … }`, or throws a RequestError. Further options go to axios. */
-export async function request({ method = 'GET', path, params, body, token, ...options }) {
+/**
+ * Resolves with the whole answer, `{ ok, data, … }`, or throws a RequestError.
+ * `mustBeNew` refuses the answer to a repeated create. Further options go to axios.
+ */
+export async function request({ method = 'GET', path, params, body, token, mustBeNew, ...options }) {
   let response;
   try {
     response = await client.request({ method, url: path, params: withoutBlanks(params), data: body, headers: bearer(token), ...options });
@@ -34,5 +37,6 @@ export async function request({ method = 'GET', path, params, body, token, ...op
   }
   if (response.data?.ok !== true) throw errorFromAnswer(response.status, response.data);
   checkConnection();
+  if (mustBeNew && response.status !== 201) throw localError('already_created', 409);
   return response.data;
 }

@@ -82,6 +82,20 @@ describe('any route', () => {
     await apply();
     expect(asked('/applications').map(({ status }) => status)).toEqual([201, 200]);
   });
+
+  test('a create that was changed after its reply was lost is not passed off as saved', async () => {
+    const lead = await api.post('/leads', someLead());
+    await signInAndSync();
+    const view = await renderData((hooks) => hooks.useWrite());
+    const save = (body) => view.now().create('/notes', { lead_id: lead.id, body });
+
+    phone.link.fate = ({ method }) => (method === 'POST' ? 'dropReply' : undefined);
+    await expect(save('First words')).rejects.toMatchObject({ code: 'offline' });
+    phone.goOnline();
+    await phone.services.checkConnection();
+    await expect(save('First words, and more')).rejects.toMatchObject({ code: 'already_created' });
+    expect(await api.all(`/notes?lead_id=${lead.id}`)).toMatchObject([{ body: 'First words' }]);
+  });
 });
 
 describe('leads', () => {
