@@ -9,7 +9,8 @@ import { closeDatabase, database, openDatabase } from '../../src/db/connection.j
 import { migrate, MIGRATIONS_FOLDER } from '../../src/db/migrate.js';
 
 // Optimising PGlite's WebAssembly costs more processor time than a test file wins back.
-setFlagsFromString('--liftoff-only');
+export const QUICK_WASM = '--liftoff-only';
+setFlagsFromString(QUICK_WASM);
 
 /** A PostgreSQL server on which tests may create databases. Without it they use the embedded one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;

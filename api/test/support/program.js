@@ -8,6 +8,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { SAMPLE_ACCOUNTS, sampleEmail } from '../../src/sample/accounts.js';
 import { apiClient } from './client.js';
+import { QUICK_WASM } from './database.js';
 import { SAMPLE_PASSWORD } from './workspace.js';
 
 // The `admissions` command in a process of its own, as an operator runs it.
@@ -37,7 +38,7 @@ export async function cleanUp(...folders) {
 }
 
 /** `ended` gives { code, stdout, stderr }. `nodeOptions` go to Node itself. */
-export function launch(args, env, nodeOptions = []) {
+export function launch(args, env, nodeOptions = [QUICK_WASM]) {
   const options = { cwd: path.dirname(PROGRAM), env: { PATH: process.env.PATH, PORT: '0', SAMPLE_PASSWORD, ...env } };
   const child = spawn(process.execPath, [...nodeOptions, PROGRAM, ...args], options);
   const printed = { stdout: '', stderr: '' };
