@@ -59,7 +59,7 @@ const environmentSchema = z.object({
   SAMPLE_PASSWORD: text((value) => Buffer.byteLength(value) <= 72, 'use at most 72 bytes.'),
 });
 
-export const SETTING_NAMES = Object.keys(environmentSchema.shape);
+const SETTING_NAMES = Object.keys(environmentSchema.shape);
 
 const PAIRS = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],

@@ -6,10 +6,10 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { wordFor } from '../../locales/words';
 import { EditFrame } from '../Editing/EditFrame';
 import { useEdit } from '../Editing/useEdit';
-import { showMoved } from '../Handover/ReassignSheets';
+import { showMoved } from '../Handover/caseloadWords';
 import { AccessFields } from './AccessFields';
-import { SuccessorField } from './DeactivateSheet';
 import { permissionNames } from './permissionWords';
+import { SuccessorField } from './SuccessorField';
 
 function AccountEdit({ account }) {
   const { t } = useTranslation('accounts');

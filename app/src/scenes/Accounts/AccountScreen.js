@@ -26,11 +26,12 @@ import { useResource } from '../../hooks/useResource';
 import { useSession } from '../../hooks/useSession';
 import { formatDate } from '../../locales/dates';
 import { useListOpeners } from '../Dashboard/useListOpeners';
-import { CaseloadSheet, caseloadWords } from '../Handover/ReassignSheets';
+import { caseloadWords } from '../Handover/caseloadWords';
+import { CaseloadSheet } from '../Handover/ReassignSheets';
 import { AccountActions } from './AccountActions';
 import { AccountTags } from './AccountTags';
-import { hasCaseload } from './DeactivateSheet';
 import { permissionName, permissionSentence } from './permissionWords';
+import { hasCaseload } from './SuccessorField';
 
 function StatusNotice({ account: { status, has_password, invitation_expires_at: until } }) {
   const { t } = useTranslation('accounts');

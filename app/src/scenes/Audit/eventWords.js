@@ -1,7 +1,7 @@
 import { i18n } from '../../locales/index';
 import { wordFor } from '../../locales/words';
 import { permissionNames } from '../Accounts/permissionWords';
-import { caseloadWords } from '../Handover/ReassignSheets';
+import { caseloadWords } from '../Handover/caseloadWords';
 
 const t = (key, values) => i18n.t(`audit:${key}`, values);
 

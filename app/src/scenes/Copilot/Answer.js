@@ -2,7 +2,7 @@ import { formatPhone, fullName, LIMITS } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Body, Button, Card, Chip, Heading, Inline, MenuRow, Stack } from '../../components';
-import { useLeadFilters } from '../../hooks/useLeadFilters';
+import { useListOpeners } from '../Dashboard/useListOpeners';
 import { filterInWords } from '../Leads/filterInWords';
 import { LeadRow } from '../Leads/LeadRow';
 
@@ -10,13 +10,8 @@ const tellingDetails = ({ city, phone, email, owner_name }) => [city, phone ? fo
 
 function OpenList({ filter }) {
   const { t } = useTranslation('copilot');
-  const navigation = useNavigation();
-  const { setFilters } = useLeadFilters();
-  function open() {
-    setFilters(filter);
-    navigation.navigate('Leads', { view: 'leads' });
-  }
-  return <Button compact label={t('openList')} onPress={open} />;
+  const open = useListOpeners();
+  return <Button compact label={t('openList')} onPress={open.leads(filter)} />;
 }
 
 function ListAnswer({ answer: { filter, names, count, more } }) {

@@ -1,20 +1,10 @@
 import { fullName, reassignmentSchema } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
-import { Body, showToast } from '../../components';
+import { Body } from '../../components';
 import { useWrite } from '../../hooks/useWrite';
-import { i18n } from '../../locales/index';
+import { showMoved } from './caseloadWords';
 import { CounsellorField, useCounsellorChoices } from './CounsellorPicker';
 import { DecisionSheet } from './DecisionSheet';
-
-/** "12 leads and 3 open tasks", or just the part that there is. */
-export function caseloadWords(leadCount, taskCount) {
-  const [leads, tasks] = [i18n.t('handover:leads', { count: leadCount }), i18n.t('handover:tasks', { count: taskCount })];
-  if (leadCount && taskCount) return i18n.t('handover:caseload', { leads, tasks });
-  return taskCount ? tasks : leads;
-}
-
-export const showMoved = ({ leads, tasks }) =>
-  showToast(leads || tasks ? i18n.t('handover:moved', { what: caseloadWords(leads, tasks) }) : i18n.t('handover:nothingMoved'));
 
 function useReassignment(onDone) {
   const { write } = useWrite();

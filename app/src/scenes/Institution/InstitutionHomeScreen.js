@@ -2,8 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, SearchPill, Segments } from '../../components';
-import { useAfterPause } from '../../hooks/useAfterPause';
-import { usePagedList } from '../../hooks/usePagedList';
+import { useSearchedList } from '../../hooks/useSearchedList';
 import { useSession } from '../../hooks/useSession';
 import { ApplicationCard } from '../Applications/ApplicationCard';
 import { Insights } from './Insights';
@@ -15,27 +14,25 @@ export function InstitutionHomeScreen() {
   const { t } = useTranslation('institution');
   const { user } = useSession();
   const [view, setView] = useState('cases');
-  const [typed, setTyped] = useState('');
   const [stage, setStage] = useState(null);
-  const q = useAfterPause(typed.trim());
-  const cases = usePagedList('/applications', { q, stage });
+  const cases = useSearchedList('/applications', { stage });
   const insights = cases.extra.insights?.total > 0 && cases.extra.insights;
 
   function showCases(atStage) {
-    setTyped('');
+    cases.search.onChange('');
     setStage(atStage);
     setView('cases');
   }
 
   const empty =
-    q || stage
+    cases.search.value || stage
       ? { icon: SearchX, title: t('noMatch'), action: { label: t('showAll'), onPress: () => showCases(null) } }
       : { title: t('empty'), message: t('emptyHelp') };
 
   const header = (
     <>
       <Segments label={t('views.label')} options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))} value={view} onChange={setView} />
-      {view === 'cases' && <SearchPill label={t('search')} value={typed} onChange={setTyped} />}
+      {view === 'cases' && <SearchPill label={t('search')} {...cases.search} />}
     </>
   );
 
