@@ -48,7 +48,14 @@ export function leadMatches(filters) {
 export const leadSort = ({ sort, priority }) => sort ?? (String(priority) === 'true' ? 'score' : 'activity');
 
 const ascending = (a, b) => Number(a > b) - Number(a < b);
-const activeAt = (lead) => millis(lead.last_activity_at ?? lead.created_at);
+
+// A sort asks for each lead's time some twenty times, and parsing it was most of the cost. Leads are replaced, never changed.
+const activeTimes = new WeakMap();
+function activeAt(lead) {
+  if (!activeTimes.has(lead)) activeTimes.set(lead, millis(lead.last_activity_at ?? lead.created_at));
+  return activeTimes.get(lead);
+}
+
 const byActivity = (a, b) => activeAt(b) - activeAt(a) || ascending(b.id, a.id);
 const ORDERS = {
   activity: byActivity,
