@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -26,6 +26,8 @@ function Reveal({ pull, side }) {
 
 const revealLeft = (_progress, pull) => <Reveal pull={pull} side={1} />;
 const revealRight = (_progress, pull) => <Reveal pull={pull} side={-1} />;
+// Most rows are never pulled, so until then this only holds the panels' width.
+const blank = () => <View style={FILL} />;
 
 /**
  * Either direction completes, so that either thumb can.
@@ -34,8 +36,14 @@ const revealRight = (_progress, pull) => <Reveal pull={pull} side={-1} />;
 export function SwipeToComplete({ onComplete, children }) {
   const row = useRef(null);
   const isDragged = useRef(false);
+  const [wasPulled, setPulled] = useState(false);
   const onTap = (handler) => () => isDragged.current || handler();
   const forgetDrag = () => (isDragged.current = false);
+
+  function startDrag() {
+    isDragged.current = true;
+    setPulled(true);
+  }
 
   async function complete() {
     await onComplete();
@@ -45,11 +53,11 @@ export function SwipeToComplete({ onComplete, children }) {
   return (
     <Swipeable
       ref={row}
-      renderLeftActions={revealLeft}
-      renderRightActions={revealRight}
+      renderLeftActions={wasPulled ? revealLeft : blank}
+      renderRightActions={wasPulled ? revealRight : blank}
       leftThreshold={THRESHOLD}
       rightThreshold={THRESHOLD}
-      onSwipeableOpenStartDrag={() => (isDragged.current = true)}
+      onSwipeableOpenStartDrag={startDrag}
       onSwipeableClose={forgetDrag}
       onSwipeableWillOpen={complete}>
       <View onStartShouldSetResponderCapture={forgetDrag}>{children(onTap)}</View>

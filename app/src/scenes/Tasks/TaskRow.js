@@ -13,7 +13,7 @@ import { useTaskActions } from './useTaskActions';
 
 const DATE_TONES = { overdue: 'danger', today: 'primary', upcoming: 'primary', done: 'quiet' };
 
-const OneTask = memo(function OneTask({ task, hideStudent }) {
+function OneTask({ task, hideStudent }) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
@@ -51,10 +51,13 @@ const OneTask = memo(function OneTask({ task, hideStudent }) {
   );
 
   return mayChange && !task.done ? <SwipeToComplete onComplete={toggleDone}>{card}</SwipeToComplete> : card();
-});
+}
+
+// By value, because the server's copy of a task follows the saved one moments after a list opens.
+const SteadyTask = memo(OneTask, (before, after) => JSON.stringify(before) === JSON.stringify(after));
 
 /** Keyed, because a list that recycled the row would hand one task's swipe to another. */
-export const TaskRow = (props) => <OneTask key={props.task.id} {...props} />;
+export const TaskRow = (props) => <SteadyTask key={props.task.id} {...props} />;
 
 const TaskTitle = styled(Strong)`
   text-decoration-line: ${({ $done }) => ($done ? 'line-through' : 'none')};
