@@ -1,4 +1,5 @@
 const DIGIT = /\p{Nd}/u;
+const PLAIN_ASCII = /^[\w @.,+-]*$/;
 const LETTERS_WITHOUT_DECOMPOSITION = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ħ: 'h', ς: 'σ' };
 
 /** Unicode keeps every script's digits in runs from zero to nine. */
@@ -14,6 +15,8 @@ export const withoutInvisibleMarks = (text) => text.replace(/\p{Cf}/gu, '');
 
 /** Lower case without accents or apostrophes. Vowel signs, which spell a word in Indic scripts, stay. */
 export function fold(text) {
+  // Most text has nothing else to take off, and an import folds half a million values.
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   return asciiDigits(withoutInvisibleMarks(text.replace(/['’‘ʼ`´]/g, '')).normalize('NFKD'))
     .toLowerCase()
     .replace(/(?=\p{M})\p{Diacritic}/gu, '')
