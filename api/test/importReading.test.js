@@ -154,6 +154,7 @@ test('a file that cannot be imported is refused with its cause', async () => {
     [claimingGigabytes, 'too_large', /unpacks/],
     [`Name,Phone\n${'A,1\n'.repeat(LIMITS.importRows + 1)}`, 'too_large', /50,000 rows/],
     [`Name,Phone\n${'A,1\n'.repeat(5e6)}`, 'too_large', /50,000 rows/],
+    ['a,'.repeat(20000), 'too_large', /200 columns/],
     [Buffer.alloc(LIMITS.importBytes + 1), 'too_large', /20 MB/],
   ];
   for (const [content, code, cause] of files)

@@ -15,6 +15,9 @@ const FILLED_CELL = /<(?:\w+:)?c r="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
 
 export const tooManyRows = () => new Refusal('too_large', `This file has more than ${LIMITS.importRows.toLocaleString('en')} rows. Split it.`);
 
+export const tooManyColumns = () =>
+  new Refusal('too_large', `This file has more than ${MOST_IMPORT_COLUMNS} columns. Delete those that you do not need.`);
+
 const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** The reader fills the whole rectangle up to the last cell. A cell split between two chunks is missed here, which only makes the refusal slower. */

@@ -4,12 +4,14 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { invalid, Refusal } from '../refusal.js';
-import { checkWorkbookSize, MOST_FILLED_ROWS, tooManyRows } from './sheetLimits.js';
+import { checkWorkbookSize, MOST_FILLED_ROWS, tooManyColumns, tooManyRows } from './sheetLimits.js';
 import { unguardFormula } from './sheetWriter.js';
 
 // Given more one-byte code pages to choose from, the detector misreads Western names in short files.
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'gb18030'];
 const DELIMITERS = [',', ';', '\t', '|'];
+// Excel may write empty cells up to its last column.
+const WIDEST_SPREADSHEET = 16384;
 const TOP = { preview: 100, skipEmptyLines: 'greedy', newline: '\n' };
 // Excel obeys this first line and does not show it, so it is no row.
 const SEPARATOR_LINE = /^"?sep=."?\n/i;
@@ -33,6 +35,7 @@ function readText(bytes, rateTop) {
   let row = 0;
   function step({ data: cells, errors }) {
     row += 1;
+    if (cells.length > WIDEST_SPREADSHEET) throw tooManyColumns();
     // After a stray quote the rows run together, and no row can be trusted.
     if (errors.length) throw invalid({ file: `Row ${row} has a quotation mark that is not closed properly.` });
     if (cells.some((cell) => cell.trim()) && rows.push({ row, cells: cells.map(unguardFormula) }) > MOST_FILLED_ROWS) throw tooManyRows();

@@ -6,6 +6,7 @@ dayjs.extend(customParseFormat);
 
 const TIME =
   /(?:[T\s,]+|\s+at\s+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*([ap]m)?\s*(z|utc|gmt)?\s*(?:([+-]\d\d?):?(\d\d)?)?(?:\s[a-z]{3,4})?$/i;
+const LONGEST_DATE = 100;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const YEAR_LAST = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
 // A date cell that has lost its format shows the days since this one.
@@ -16,6 +17,7 @@ const FORMATS_BY_ORDER = { day_first: ['D M YYYY', 'D M YY'], month_first: ['M D
 
 /** A date's parts with one space between them, months as in "Mar", and no leading zeros on the day or the month. */
 function dateParts(text) {
+  if (text.length > LONGEST_DATE) return '';
   const parts =
     asciiDigits(text)
       .replace(TIME, '')

@@ -1,16 +1,16 @@
 import { LIMITS, MOST_IMPORT_COLUMNS } from '#rules';
-import { tooManyRows, TOP_ROWS } from '../../adapters/sheetLimits.js';
+import { tooManyColumns, tooManyRows, TOP_ROWS } from '../../adapters/sheetLimits.js';
 import { readSheets } from '../../adapters/sheetReader.js';
-import { invalid, Refusal } from '../../refusal.js';
+import { invalid } from '../../refusal.js';
 import { matchColumns } from './columns.js';
 
-const holdsContact = (cell) => /\S@\S+\.|\d{8}|\d{3}[ -]\d{3}[ -]\d{3}|\d{5}[ -]\d{5}/.test(cell);
+const holdsContact = (cell) => /\S@\S{1,60}\.|\d{8}|\d{3}[ -]\d{3}[ -]\d{3}|\d{5}[ -]\d{5}/.test(cell);
 
-export const shorten = (text) => [...text].slice(0, 80).join('');
+export const shorten = (text) => [...text.slice(0, 160)].slice(0, 80).join('');
 
 const isFilled = (cell = '') => cell.trim() !== '';
 const plain = (cell = '') => cell.trim().toLowerCase();
-const fieldsIn = (cells) => matchColumns(cells.filter(isFilled)).filter(Boolean);
+const fieldsIn = (cells) => matchColumns(cells.filter(isFilled).slice(0, MOST_IMPORT_COLUMNS).map(shorten)).filter(Boolean);
 
 function namesPeople(cells) {
   const fields = cells.some(holdsContact) ? [] : fieldsIn(cells);
@@ -52,9 +52,7 @@ function withoutRepeatedHeaders(titles, rows) {
 /** Leaves out the columns that have neither a title nor a value. Cells past the header stay past it. */
 function withoutBlankColumns(titles, rows) {
   const used = [...titles.keys()].filter((index) => isFilled(titles[index]) || rows.some(({ cells }) => isFilled(cells[index])));
-  if (used.length > MOST_IMPORT_COLUMNS) {
-    throw new Refusal('too_large', `This file has more than ${MOST_IMPORT_COLUMNS} columns. Delete those that you do not need.`);
-  }
+  if (used.length > MOST_IMPORT_COLUMNS) throw tooManyColumns();
   const narrowed = ({ row, cells }) => ({ row, cells: [...used.map((index) => cells[index] ?? ''), ...cells.slice(titles.length)] });
   return {
     headers: used.map((index) => shorten(titles[index].trim()) || `Column ${index + 1}`),
