@@ -11,6 +11,7 @@ import { Overlay } from './Overlay';
 import { Footer } from './Screen';
 import { ScrollBody } from './ScrollBody';
 import { Heading } from './Text';
+import { SheetToastHost } from './ToastHost';
 
 function OpenSheet({ title, onClose, footer, tall, gap = 12, scrollRef, children }) {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ function OpenSheet({ title, onClose, footer, tall, gap = 12, scrollRef, children
           {footer && <Footer>{footer}</Footer>}
         </Panel>
       </Scrim>
+      <SheetToastHost />
       <DialogHost />
     </Overlay>
   );

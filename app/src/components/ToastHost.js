@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import { Label } from './Text';
+import { handToastsBack } from './toast';
 import { Touchable } from './Touchable';
 
 /** High enough to clear the tab bar with the add disc above it. */
@@ -30,6 +32,13 @@ const config = { message: ToastMessage, success: () => null };
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   return <Toast config={config} position="bottom" bottomOffset={bottom + CLEARANCE} swipeable={false} />;
+}
+
+/** A sheet covers the app's own host, so it has one too, at the top, clear of its fields and the keyboard. */
+export function SheetToastHost() {
+  const { top } = useSafeAreaInsets();
+  useEffect(handToastsBack, []);
+  return <Toast config={config} position="top" topOffset={top + 12} swipeable={false} />;
 }
 
 const Bubble = styled.View`

@@ -13,6 +13,7 @@ export { Field, useFormField } from './form/Field';
 export { Form } from './form/Form';
 export { FormScreen, FormSheet } from './form/FormFrames';
 export { EmailField, MultilineField, PasswordField, PhoneField, SuggestField, TextField } from './form/TextFields';
+export { DraftsContext } from './form/useDraft';
 export { useForm } from './form/useForm';
 export { useLeaveGuard } from './form/useLeaveGuard';
 export { Icon } from './Icon';

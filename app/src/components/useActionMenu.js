@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { hideToast } from './toast';
 
 /** Returns `openMenu({title, actions})`. An action is {label, onPress, danger?, disabledReason?}; a falsy one is left out. */
 export function useActionMenu() {
@@ -19,6 +20,8 @@ export function useActionMenu() {
       const shown = actions.filter(Boolean);
       const indexesWith = (key) => shown.flatMap((action, index) => (action[key] ? [index] : []));
       const reason = shown.find((action) => action.disabledReason)?.disabledReason;
+      // It would cover an entry.
+      hideToast();
       showActionSheetWithOptions(
         {
           title,

@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTheme } from 'styled-components/native';
-import { OverlayProvider, SyncStatusContext } from '../components';
+import { DraftsContext, OverlayProvider, SyncStatusContext } from '../components';
+import { useDraftStore } from '../hooks/useDrafts';
 import { useOnline } from '../hooks/useOnline';
 import { useSession } from '../hooks/useSession';
 import { useUnsent } from '../hooks/useUnsent';
@@ -27,6 +28,7 @@ function SyncStatus({ isSignedIn, navigation, children }) {
 function SessionNavigation({ session, initialState, onHeld }) {
   const { dark, colors } = useTheme();
   const navigation = useNavigationContainerRef();
+  const drafts = useDraftStore();
   const [isReady, setReady] = useState(false);
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
@@ -45,7 +47,9 @@ function SessionNavigation({ session, initialState, onHeld }) {
       navigationInChildEnabled>
       <SyncStatus isSignedIn={Boolean(session.user)} navigation={navigation}>
         <OverlayProvider>
-          <RootStack user={session.user} />
+          <DraftsContext value={drafts}>
+            <RootStack user={session.user} />
+          </DraftsContext>
         </OverlayProvider>
       </SyncStatus>
       {isReady && session.user && <Alerts session={session} />}

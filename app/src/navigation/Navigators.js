@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform, View } from 'react-native';
+import { InterruptedContact } from '../scenes/Contact/useContact';
 import { routesFor } from './routes';
 import { TabBar } from './TabBar';
 
@@ -22,15 +23,18 @@ const screenLayout = isWeb ? ({ children }) => <HiddenWhenCovered>{children}</Hi
 
 function PortalTabs({ tabs }) {
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      detachInactiveScreens={detachInactiveScreens}
-      screenLayout={screenLayout}
-      screenOptions={{ headerShown: false }}>
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        detachInactiveScreens={detachInactiveScreens}
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}>
+        {tabs.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+      <InterruptedContact />
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { openCaseload } from './caseload/caseload';
 import { createSync } from './caseload/sync';
+import { openDrafts } from './drafts';
 import { request } from './http';
 import { createLiveUpdates } from './live/liveUpdates';
 import { createPushService } from './live/PushService';
@@ -39,8 +40,9 @@ export async function openAccount({ token, user, savedData }, { currentUser, rec
 
   const vault = await openVault(savedData);
   const savedReads = createSavedReads(vault);
-  const [recent, outbox] = await Promise.all([
+  const [recent, drafts, outbox] = await Promise.all([
     openRecentItems(vault),
+    openDrafts(user.id),
     openOutbox({ userId: user.id, request: send, onSent: (change) => caseload.saveSent(change), onChanged: announceChange }),
   ]);
   const caseload = openCaseload({
@@ -61,6 +63,7 @@ export async function openAccount({ token, user, savedData }, { currentUser, rec
     keepsCaseload,
     caseload,
     outbox,
+    drafts,
     recent,
     savedReads,
     push,
@@ -72,7 +75,7 @@ export async function openAccount({ token, user, savedData }, { currentUser, rec
       closed = true;
       live.stop();
       clearTimeout(tidying);
-      await Promise.all([outbox.close(), vault.close()]);
+      await Promise.all([outbox.close(), drafts.close(), vault.close()]);
     },
   };
 }

@@ -110,7 +110,7 @@ export const deleteAccount = () =>
   inTurn(async () => {
     const { account } = session.get();
     await account.request({ method: 'DELETE', path: '/me' });
-    await account.outbox.discardAll();
+    await Promise.all([account.outbox.discardAll(), account.drafts.dropAll()]);
     await close(account, null);
   });
 

@@ -62,10 +62,23 @@ test('deactivation signs the phone out by itself and clears it, but keeps the qu
   expect(diskText()).toContain('Unsent');
 });
 
-test('deleting the account discards unsent work and signs out', async () => {
+test('a draft outlives the session, unless its save ends after the session did', async () => {
+  await phone.signIn('counsellor');
+  const { drafts } = current().account;
+  await drafts.keep('open', { values: { body: 'Still typing' } });
+  await drafts.keep('saving', { values: { body: 'On its way' } });
+  await phone.services.signOut();
+  await drafts.drop('saving');
+
+  await phone.signIn('counsellor');
+  expect(Object.keys(current().account.drafts.all.get())).toEqual(['open']);
+});
+
+test('deleting the account discards unsent work and drafts, and signs out', async () => {
   await phone.signIn('newcomer');
   phone.link.fate = ({ method }) => (method === 'POST' ? 'serverError' : undefined);
   await phone.writes.createLead(someLead({ last_name: 'Unsent' }));
+  await current().account.drafts.keep('note', { values: { body: 'Unsent draft' } });
   await phone.services.deleteAccount();
   expect(current().user).toBeNull();
   expect(diskText()).not.toContain('Unsent');

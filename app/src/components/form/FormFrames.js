@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -5,6 +6,7 @@ import { Fill, Inline } from '../Layout';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
 import { Form } from './Form';
+import { screenDraftKey } from './useDraft';
 import { useForm } from './useForm';
 import { mayLeave, useLeaveGuard } from './useLeaveGuard';
 
@@ -39,9 +41,14 @@ function SubmitButtons({ form, submitLabel, secondary, disabledReason }) {
   );
 }
 
-/** A whole screen that is a form. Takes useForm's options; `secondary` ({label, intent}) adds a second way to save. */
-export function FormScreen({ title, subtitle, actions, header, children, ...options }) {
-  const form = useForm(options);
+/**
+ * A whole screen that is a form. Takes useForm's options; `secondary` ({label, intent}) adds a second way to save.
+ * `keepsDraft` stores what is typed, with the way back to this screen. Leave it off a form that holds a password.
+ */
+export function FormScreen({ title, subtitle, actions, header, keepsDraft, children, ...options }) {
+  const route = useRoute();
+  const draft = keepsDraft ? { key: screenDraftKey(route), screen: route.name, params: route.params, title, subtitle } : undefined;
+  const form = useForm({ ...options, draft });
   useLeaveGuard(form);
   return (
     <Screen title={title} subtitle={subtitle} actions={actions} header={header} hideUnsent footer={<SubmitButtons form={form} {...options} />}>

@@ -1,8 +1,9 @@
 import { fieldErrors } from '@admissions/rules';
 import { getIn, useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { sentenceFor } from '../../locales/words';
+import { useDraft } from './useDraft';
 
 const same = (values) => values;
 
@@ -18,10 +19,14 @@ const topOf = (view, within) =>
 /**
  * The state of one form. Errors appear at the first save and then follow the typing.
  * `toInput` turns the values into what `schema` checks and `onSubmit` gets; `validate` adds errors of its own.
- * `onSubmit(input, {intent, values})` writes and may throw; `onSaved(result, {intent, values, reset})` follows a success.
+ * `onSubmit(input, {intent, values, resumedFrom})` writes and may throw; `onSaved(result, {intent, values, reset})` follows a success.
+ * With `draft` ({key}), what is typed is stored until it is saved or discarded, and the form opens with it again.
+ * `resumedFrom` then holds the values that the interrupted form had started from.
  */
-export function useForm({ initialValues, schema, toInput = same, validate, onSubmit, onSaved }) {
-  const formik = useFormik({ initialValues, validateOnChange: false, validateOnBlur: false });
+export function useForm({ initialValues, schema, toInput = same, validate, onSubmit, onSaved, draft: draftPlace }) {
+  const draft = useDraft(draftPlace);
+  const [resumed, setResumed] = useState(draft.found);
+  const formik = useFormik({ initialValues: { ...initialValues, ...resumed?.values }, validateOnChange: false, validateOnBlur: false });
   const { values } = formik;
   const [attempts, setAttempts] = useState(0);
   const [refusal, setRefusal] = useState(null);
@@ -31,6 +36,10 @@ export function useForm({ initialValues, schema, toInput = same, validate, onSub
   const isSaved = useRef(false);
   const bodyRef = useRef(null);
   const scrollRef = useRef(null);
+
+  const dirty = formik.dirty || Boolean(resumed);
+  const storeDraft = useEffectEvent(() => (dirty ? draft.keep({ values, from: resumed?.from ?? formik.initialValues }) : draft.drop()));
+  useEffect(() => void storeDraft(), [values, dirty]);
 
   const check = () => ({ ...(schema && fieldErrors(schema, toInput(values))), ...validate?.(values) });
   // The server's word on a field stands until that field is changed.
@@ -51,6 +60,8 @@ export function useForm({ initialValues, schema, toInput = same, validate, onSub
 
   function reset(nextValues = initialValues) {
     formik.resetForm({ values: nextValues });
+    draft.drop();
+    setResumed(null);
     setAttempts(0);
     setRefusal(null);
   }
@@ -59,7 +70,7 @@ export function useForm({ initialValues, schema, toInput = same, validate, onSub
     let result;
     setBusyWith(intent);
     try {
-      result = await onSubmit(toInput(values), { intent, values });
+      result = await onSubmit(toInput(values), { intent, values, resumedFrom: resumed?.from });
     } catch (error) {
       if (error.code !== 'cancelled') setRefusal({ error, values });
       return false;
@@ -95,7 +106,9 @@ export function useForm({ initialValues, schema, toInput = same, validate, onSub
     formik,
     values,
     setValue: formik.setFieldValue,
-    dirty: formik.dirty,
+    dirty,
+    isResumed: Boolean(resumed),
+    dropDraft: draft.drop,
     errors,
     problem,
     busyWith,

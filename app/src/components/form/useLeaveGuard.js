@@ -7,6 +7,7 @@ export async function mayLeave(form) {
   if (form.saving.current) return form.saving.current;
   if (!form.dirty) return true;
   const choice = await askToSave();
+  if (choice === 'discard') form.dropDraft();
   return choice === 'save' ? form.submit() : choice === 'discard';
 }
 

@@ -1,7 +1,7 @@
 import { conversationEntrySchema, fullName, isPastReminder } from '@admissions/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, FormSheet, MultilineField, showToast } from '../../components';
+import { Caption, ChoiceField, FormSheet, MultilineField, showToast } from '../../components';
 import { useQueuedWrites } from '../../hooks/useQueuedWrites';
 import { formatDateTime } from '../../locales/dates';
 import { ReminderPermission } from '../Reminders/ReminderPermission';
@@ -11,8 +11,8 @@ import { WAYS } from './ways';
 const BLANK = { outcome: null, follow_up: null, body: '' };
 const SHORT_BOX = { minHeight: 72, maxHeight: 160 };
 
-/** Logs how a call or message went, and plans the next one, in one save. */
-export function OutcomeSheet({ lead, way, onClose }) {
+/** Logs how a call or message went, and plans the next one, in one save. `startedAt` dates one that is logged late. */
+export function OutcomeSheet({ lead, way, startedAt, onClose }) {
   const { t } = useTranslation('contact');
   const { createConversationEntry, createTask } = useQueuedWrites();
   const [followUps] = useState(() => dueOptions(new Date()));
@@ -21,6 +21,7 @@ export function OutcomeSheet({ lead, way, onClose }) {
 
   const toEntry = ({ outcome, body }) => ({
     channel,
+    at: startedAt,
     direction: outcomes[outcome] ?? 'out',
     body: `${t(`${way}.logged.${outcome}`)} ${body}`.trim(),
   });
@@ -42,6 +43,7 @@ export function OutcomeSheet({ lead, way, onClose }) {
   return (
     <FormSheet
       title={t(`${way}.title`, { name: fullName(lead) })}
+      draft={{ key: `outcome ${way} ${lead.id}` }}
       initialValues={BLANK}
       schema={conversationEntrySchema}
       toInput={toEntry}
@@ -51,6 +53,7 @@ export function OutcomeSheet({ lead, way, onClose }) {
       onClose={onClose}>
       {({ values }) => (
         <>
+          {Boolean(startedAt) && <Caption>{t('startedAt', { when: formatDateTime(startedAt) })}</Caption>}
           <ChoiceField
             name="outcome"
             label={t('outcome')}

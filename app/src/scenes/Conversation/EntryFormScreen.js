@@ -19,7 +19,7 @@ function EntryForm({ entry: { channel, direction, body, at }, ...form }) {
   }
 
   return (
-    <FormScreen schema={conversationEntrySchema} validate={checkTime} initialValues={{ channel, direction, body, at }} {...form}>
+    <FormScreen keepsDraft schema={conversationEntrySchema} validate={checkTime} initialValues={{ channel, direction, body, at }} {...form}>
       {({ values }) => (
         <>
           <ChoiceField name="channel" label={t('channel')} options={optionsFor('channel', CHANNELS)} />

@@ -34,11 +34,13 @@ export function useEdit({ path, record, fields }) {
     }
   }
 
-  return async (input) => {
-    const changed = Object.keys(fields).filter((name) => input[name] !== undefined && comparable(input[name]) !== comparable(opened.current[name]));
+  return async (input, { resumedFrom } = {}) => {
+    // A resumed draft was typed against the record as it stood then.
+    const before = { ...opened.current, ...resumedFrom };
+    const changed = Object.keys(fields).filter((name) => input[name] !== undefined && comparable(input[name]) !== comparable(before[name]));
     const valuesIn = (source) => Object.fromEntries(changed.map((name) => [name, source[name] ?? null]));
-    const saved = await send(valuesIn(input), valuesIn(opened.current));
-    opened.current = { ...opened.current, ...valuesIn(input) };
+    const saved = await send(valuesIn(input), valuesIn(before));
+    opened.current = { ...before, ...valuesIn(input) };
     return saved;
   };
 }

@@ -13,6 +13,7 @@ import { TaskRow } from '../Tasks/TaskRow';
 import { DaySummary } from './DaySummary';
 import { HomeSection } from './HomeSection';
 import { RecentStrip } from './RecentStrip';
+import { Unfinished } from './Unfinished';
 
 const TOP_LEADS = 10;
 
@@ -48,6 +49,7 @@ export function HomeScreen({ navigation }) {
         <QueryState query={home}>
           {() => (
             <Stack gap={18} ref={body} collapsable={false}>
+              <Unfinished />
               <RecentStrip />
               <HomeSection {...tasks('today')} tone="primary" />
               <HomeSection {...tasks('overdue')} tone="danger" />

@@ -23,6 +23,7 @@ import { fieldLabel } from './profile';
 
 const named = (name) => ({ name, label: fieldLabel(name) });
 const NAME = { autoCapitalize: 'words', autoCorrect: false };
+const FOLDED_FIELDS = ['date_of_birth', 'nationality', 'second_phone', 'guardian_name', 'guardian_phone', 'education', 'consent'];
 
 /** Shows how a number typed without its country code will be saved. */
 function LeadPhoneField({ name, country, hint, ...rest }) {
@@ -52,10 +53,10 @@ function FullerProfile({ country }) {
 }
 
 /** What a walk-in needs comes first, and the return key leads through it. `children` go between the phone and the email, where the keyboard cannot hide them. */
-export function LeadFields({ country, isNew, children }) {
+export function LeadFields({ values, country, isNew, children }) {
   const { t } = useTranslation('leads');
   const inUse = useLeadSuggestions();
-  const [isUnfolded, setUnfolded] = useState(!isNew);
+  const [isUnfolded, setUnfolded] = useState(!isNew || FOLDED_FIELDS.some((name) => values[name]));
   const [lastName, phone, email] = [useRef(null), useRef(null), useRef(null)];
   const leadsTo = (next) => ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => next.current.focus() });
   const suggested = (name) => <SuggestField {...named(name)} suggestions={inUse[name]} />;

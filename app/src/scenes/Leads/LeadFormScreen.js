@@ -1,4 +1,4 @@
-import { fullName, leadSchema } from '@admissions/rules';
+import { fieldErrors, fullName, leadSchema } from '@admissions/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { LeadFields } from './LeadFields';
 import { editableFields, formValues } from './profile';
 
 /** What the students of one fair or one school visit have in common. */
-const KEPT_FOR_NEXT = ['source', 'city', 'state', 'region', 'intake', 'owner_id'];
+const KEPT_FOR_NEXT = ['source', 'city', 'state', 'region', 'intake', 'owner_id', 'country'];
 
 function NewLeadForm() {
   const { t } = useTranslation('leads');
@@ -24,8 +24,10 @@ function NewLeadForm() {
   const [added, setAdded] = useState(0);
   // An admin's lead joins the organisation of the counsellor who is picked, and its numbers are read in that country.
   const needsOwner = user.role === 'admin';
-  const [country, setCountry] = useState(user.default_country);
-  const schema = leadSchema(country);
+  const validate = (values) => ({
+    ...fieldErrors(leadSchema(values.country), values),
+    ...(needsOwner && !values.owner_id && { owner_id: t('form.chooseOwner') }),
+  });
 
   function onSaved(lead, { intent, values, reset }) {
     if (intent === 'save') return navigation.replace('Student', { id: lead.id });
@@ -36,25 +38,25 @@ function NewLeadForm() {
 
   return (
     <FormScreen
+      keepsDraft
       title={t('form.new')}
-      schema={schema}
-      validate={({ owner_id }) => needsOwner && !owner_id && { owner_id: t('form.chooseOwner') }}
-      initialValues={formValues()}
+      validate={validate}
+      initialValues={{ ...formValues(), country: user.default_country }}
       secondary={{ label: t('form.saveAndAdd'), intent: 'another' }}
-      onSubmit={(input) => createLead({ ...schema.parse(input), owner_id: input.owner_id })}
+      onSubmit={(input) => createLead({ ...leadSchema(input.country).parse(input), owner_id: input.owner_id })}
       onSaved={onSaved}>
-      {({ values }) => (
+      {({ values, setValue }) => (
         <>
           {needsOwner && (
             <CounsellorField
               active
               name="owner_id"
               label={t('form.owner')}
-              onChange={(_id, { counsellor }) => setCountry(counsellor.default_country)}
+              onChange={(_id, { counsellor }) => setValue('country', counsellor.default_country)}
             />
           )}
-          <LeadFields key={added} country={country} isNew>
-            {(!needsOwner || Boolean(values.owner_id)) && <DuplicateWarning values={values} country={country} />}
+          <LeadFields key={added} values={values} country={values.country} isNew>
+            {(!needsOwner || Boolean(values.owner_id)) && <DuplicateWarning values={values} country={values.country} />}
           </LeadFields>
         </>
       )}
@@ -70,12 +72,13 @@ function EditLeadForm({ file }) {
   const schema = leadSchema(country);
   return (
     <FormScreen
+      keepsDraft
       title={t('form.edit')}
       subtitle={fullName(file)}
       schema={schema}
       initialValues={formValues(file)}
       disabledReason={useChangeBlocker(file)}
-      onSubmit={(input) => saveEdit(schema.parse(input))}
+      onSubmit={(input, { resumedFrom }) => saveEdit(schema.parse(input), { resumedFrom: resumedFrom && schema.parse(resumedFrom) })}
       onSaved={() => navigation.goBack()}>
       {({ values }) => (
         <LeadFields country={country}>

@@ -15,7 +15,7 @@ function NoteForm({ isShared, body = '', ...form }) {
   const { t } = useTranslation('notes');
   const { user } = useSession();
   return (
-    <FormScreen schema={noteSchema} initialValues={{ body }} {...form}>
+    <FormScreen keepsDraft schema={noteSchema} initialValues={{ body }} {...form}>
       {isShared ? (
         <Banner tone="info" icon={Landmark} message={t(user.role === 'institution' ? 'readers.agency' : 'readers.institution')} />
       ) : (

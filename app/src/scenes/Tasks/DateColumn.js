@@ -3,14 +3,17 @@ import styled from 'styled-components/native';
 import { Caption, Heading, Label } from '../../components';
 import { formatTime } from '../../locales/dates';
 
-/** A task's due time as a leaf of a calendar. */
+const NEAR_MONTHS = 6;
+
+/** A task's due time as a leaf of a calendar. Far from today, the year tells more than the hour and takes its place. */
 export function DateColumn({ at, tone }) {
   const day = dayjs(at);
+  const isFar = !day.isSame(dayjs(), 'year') && Math.abs(day.diff(dayjs(), 'month')) >= NEAR_MONTHS;
   return (
     <Leaf>
-      <Month tone={tone}>{day.format(day.isSame(dayjs(), 'year') ? 'MMM' : 'MMM YYYY')}</Month>
+      <Month tone={tone}>{day.format('MMM')}</Month>
       <Heading tone={tone}>{day.date()}</Heading>
-      <Caption>{formatTime(at)}</Caption>
+      <Caption>{isFar ? day.year() : formatTime(at)}</Caption>
     </Leaf>
   );
 }

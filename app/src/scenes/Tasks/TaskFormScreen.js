@@ -32,6 +32,7 @@ function NewTask({ params: { lead_id = null }, navigation }) {
 
   return (
     <FormScreen
+      keepsDraft
       title={t('new')}
       subtitle={lead && fullName(lead)}
       schema={taskSchema}
@@ -70,6 +71,7 @@ function EditTask({ task, navigation }) {
 
   return (
     <FormScreen
+      keepsDraft
       title={t('edit')}
       subtitle={!isOwn && lead_name}
       schema={taskSchema}
@@ -81,7 +83,7 @@ function EditTask({ task, navigation }) {
       {({ values }) => (
         <>
           <TextField name="title" label={t('what')} />
-          {isOwn && <StudentField currentName={lead_name} />}
+          {isOwn && <StudentField known={task} />}
           <TimeFields />
           {isOwn && Boolean(values.remind_at) && <ReminderPermission />}
         </>
