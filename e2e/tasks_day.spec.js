@@ -63,7 +63,7 @@ test('one tap moves a task to tomorrow with its reminder, and it can be edited a
   const stored = () => api.must.get(`/tasks/${task.id}`);
   await signIn('newcomer', 'tasks');
 
-  await button(page, 'Move to tomorrow: Send the offer').click();
+  await button(page, 'Postpone to tomorrow: Send the offer').click();
   await expect(shown(page, 'Moved to Tomorrow, 10:00')).toBeVisible();
   expect(await stored()).toMatchObject({ due_at: '2027-01-13T04:30:00.000Z', remind_at: '2027-01-13T04:15:00.000Z' });
   await button(page, 'Undo').click();

@@ -1,24 +1,28 @@
 @font-face {
   font-family: Montserrat-Medium;
   src: url('../assets/fonts/Montserrat-Medium.ttf');
+  font-weight: 100 900;
   font-display: block;
 }
 
 @font-face {
   font-family: Montserrat-MediumItalic;
   src: url('../assets/fonts/Montserrat-MediumItalic.ttf');
+  font-weight: 100 900;
   font-display: block;
 }
 
 @font-face {
   font-family: Montserrat-Bold;
   src: url('../assets/fonts/Montserrat-Bold.ttf');
+  font-weight: 100 900;
   font-display: block;
 }
 
 @font-face {
   font-family: Montserrat-ExtraBold;
   src: url('../assets/fonts/Montserrat-ExtraBold.ttf');
+  font-weight: 100 900;
   font-display: block;
 }
 

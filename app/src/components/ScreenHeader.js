@@ -6,6 +6,9 @@ import { IconButton } from './Button';
 import { Fill, Inline, Stack } from './Layout';
 import { Heading, Strong, Subline, Title } from './Text';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
+
+const SHORT_BELOW = 700;
 
 function HeaderAction({ label, icon, busy, onPress, ...rest }) {
   const { colors } = useTheme();
@@ -17,10 +20,16 @@ function HeaderAction({ label, icon, busy, onPress, ...rest }) {
   );
 }
 
-/** With a back arrow the actions share its row, above the title; without one they share the title's. */
+/**
+ * With a back arrow the actions share its row, above the title; without one they share the title's.
+ * In a short window a lone arrow sits beside the title, which leaves a form some room above the keyboard.
+ */
 export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = [], children }) {
   const { t } = useTranslation();
-  const Words = smallTitle ? Heading : Title;
+  const { height } = useRoom();
+  const isSlim = Boolean(onBack) && !actions.some(Boolean) && height < SHORT_BELOW;
+  const Words = smallTitle || isSlim ? Heading : Title;
+  const back = <Back icon={ArrowLeft} tone="onHeader" size={24} label={t('back')} onPress={onBack} />;
   const buttons = (
     <Actions gap={0}>
       {actions.filter(Boolean).map((action) => (
@@ -29,15 +38,16 @@ export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = []
     </Actions>
   );
   return (
-    <Frame $hasBack={Boolean(onBack)}>
-      {onBack && (
+    <Frame $hasBack={Boolean(onBack)} $slim={isSlim}>
+      {onBack && !isSlim && (
         <Inline spread>
-          <Back icon={ArrowLeft} tone="onHeader" size={24} label={t('back')} onPress={onBack} />
+          {back}
           {buttons}
         </Inline>
       )}
       <Stack>
         <TitleLine $tall={!onBack}>
+          {isSlim && back}
           <Fill gap={2}>
             {Boolean(title) && (
               <Words role="heading" tone="onHeader" numberOfLines={smallTitle ? 2 : 3} maxFontSizeMultiplier={1.4}>
@@ -45,7 +55,7 @@ export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = []
               </Words>
             )}
             {Boolean(subtitle) && (
-              <Subline tone="onHeader" numberOfLines={2}>
+              <Subline tone="onHeader" numberOfLines={isSlim ? 1 : 2} maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Subline>
             )}
@@ -59,7 +69,7 @@ export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = []
 }
 
 const Frame = styled.View`
-  padding: ${({ $hasBack }) => ($hasBack ? 4 : 14)}px ${({ theme }) => theme.gutter}px 14px;
+  padding: ${({ $hasBack }) => ($hasBack ? 4 : 14)}px ${({ theme }) => theme.gutter}px ${({ $slim }) => ($slim ? 8 : 14)}px;
 `;
 
 const TitleLine = styled(Inline)`

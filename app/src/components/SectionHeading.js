@@ -8,13 +8,13 @@ import { Heading } from './Text';
 export function SectionHeading({ title, count, tone, action }) {
   return (
     <Line spread>
-      <Lead>
+      <Lead wrap>
         <Words role="heading" aria-level={2}>
           {title}
         </Words>
         {Boolean(count) && <Chip label={count} tone={tone} />}
       </Lead>
-      {action && <Button variant="text" compact {...action} />}
+      {action && <Action variant="text" compact {...action} />}
     </Line>
   );
 }
@@ -25,6 +25,11 @@ const Line = styled(Inline)`
 
 const Lead = styled(Inline)`
   flex: 1;
+`;
+
+// Its word, not its padding, lines up with the edge of the cards.
+const Action = styled(Button)`
+  margin-right: -12px;
 `;
 
 const Words = styled(Heading)`

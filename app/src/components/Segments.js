@@ -59,8 +59,14 @@ export function Segments({ options, value, onChange, label, stacked }) {
                 onPress={() => onChange(option.value)}
                 onLayout={(event) => measure(option.value, event)}>
                 <Face $filled={selected && !width} $stacked={stacked}>
-                  <Label tone={tone}>{option.count && !stacked ? `${option.label} ${option.count}` : option.label}</Label>
-                  {stacked && <Caption tone={tone}>{option.count ?? ' '}</Caption>}
+                  <Label tone={tone} maxFontSizeMultiplier={1.3}>
+                    {option.count && !stacked ? `${option.label} ${option.count}` : option.label}
+                  </Label>
+                  {stacked && (
+                    <Caption tone={tone} maxFontSizeMultiplier={1.3}>
+                      {option.count ?? ' '}
+                    </Caption>
+                  )}
                 </Face>
               </Option>
             );

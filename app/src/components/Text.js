@@ -1,13 +1,18 @@
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 
-/** A text style whose `tone` names a colour of the theme. */
+// A browser draws the scripts that Montserrat lacks in another font, which must be told to be bold. A phone takes the weight from the file.
+const BOLD_FALLBACK = Platform.OS === 'web' ? 'font-weight: 700;' : '';
+
+/** A text style whose `tone` names a colour of the theme. A name in a right-to-left script lines up with the rest of its card. */
 function textStyle(font, size, lineHeight, defaultTone = 'text') {
   return styled.Text.withConfig({ shouldForwardProp: (prop) => prop !== 'tone' && prop !== 'centred' })`
     font-family: ${({ theme }) => theme.fonts[font]};
     font-size: ${size}px;
     line-height: ${lineHeight}px;
     color: ${({ theme, tone = defaultTone }) => theme.colors[tone]};
-    ${({ centred }) => centred && 'text-align: center;'}
+    text-align: ${({ centred }) => (centred ? 'center' : 'left')};
+    ${['bold', 'heavy'].includes(font) ? BOLD_FALLBACK : ''}
   `;
 }
 

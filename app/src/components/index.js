@@ -38,3 +38,4 @@ export { Body, Byline, Caption, Heading, Label, Strong, Subline, Title } from '.
 export { showError, showToast } from './toast';
 export { Touchable } from './Touchable';
 export { useActionMenu } from './useActionMenu';
+export { useRoom } from './useRoom';

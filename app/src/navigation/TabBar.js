@@ -89,7 +89,7 @@ const Item = styled(Touchable)`
   flex-grow: 1;
   align-items: center;
   gap: 3px;
-  min-width: 56px;
+  min-width: 17%;
   padding: 9px 0px 7px;
 `;
 

@@ -12,10 +12,12 @@ import {
   MultilineField,
   PhoneField,
   SectionHeading,
+  Stack,
   SuggestField,
   SwitchField,
   TextField,
   useFormField,
+  useRoom,
 } from '../../components';
 import { useLeadSuggestions } from '../../hooks/useLeadList';
 import { optionsFor } from '../../locales/words';
@@ -59,18 +61,19 @@ export function LeadFields({ values, country, isNew, children }) {
   const [isUnfolded, setUnfolded] = useState(!isNew || FOLDED_FIELDS.some((name) => values[name]));
   const [lastName, phone, email] = [useRef(null), useRef(null), useRef(null)];
   const leadsTo = (next) => ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => next.current.focus() });
+  const [Names, Name] = useRoom().isCramped ? [Stack, Stack] : [Inline, Fill];
   const suggested = (name) => <SuggestField {...named(name)} suggestions={inUse[name]} />;
 
   return (
     <>
-      <Inline top gap={12}>
-        <Fill>
+      <Names top gap={12}>
+        <Name>
           <TextField {...named('first_name')} {...NAME} autoFocus={isNew} {...leadsTo(lastName)} />
-        </Fill>
-        <Fill>
+        </Name>
+        <Name>
           <TextField {...named('last_name')} {...NAME} ref={lastName} {...leadsTo(phone)} />
-        </Fill>
-      </Inline>
+        </Name>
+      </Names>
       <LeadPhoneField name="phone" country={country} hint={isNew ? t('form.needs') : undefined} ref={phone} {...leadsTo(email)} />
       {children}
       <EmailField {...named('email')} ref={email} />

@@ -1,5 +1,5 @@
 import { can } from '@admissions/rules';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
 import { confirm, IconButton, showError, showToast, useActionMenu } from '../../components';
 import { useSession } from '../../hooks/useSession';
@@ -29,5 +29,5 @@ export function AuthorMenu({ record, path, words, onEdit }) {
     { label: t('edit'), disabledReason, onPress: onEdit },
     { label: t('delete'), disabledReason, danger: true, onPress: () => remove().catch(showError) },
   ];
-  return <IconButton icon={Ellipsis} tone="quiet" size={20} label={t('actions')} onPress={() => openMenu({ actions })} />;
+  return <IconButton icon={EllipsisVertical} tone="quiet" size={20} label={t('actions')} onPress={() => openMenu({ actions })} />;
 }

@@ -3,6 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormScreen, MultilineField } from '../../components';
+import { useApplication } from '../../hooks/useApplication';
 import { useLeadFile } from '../../hooks/useLeadFile';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useQueuedWrites } from '../../hooks/useQueuedWrites';
@@ -34,11 +35,12 @@ function NewNote({ place, onSaved }) {
   const offlineReason = useOfflineReason();
   const isInstitution = user.role === 'institution';
   const { data: lead } = useLeadFile(isInstitution ? null : place.lead_id);
+  const { data: application } = useApplication(place.application_id);
   const save = isInstitution ? (note) => create('/notes', note) : createNote;
   return (
     <NoteForm
       title={t('new')}
-      subtitle={lead && fullName(lead)}
+      subtitle={lead ? fullName(lead) : application?.student_name}
       isShared={Boolean(place.application_id)}
       disabledReason={isInstitution ? offlineReason : undefined}
       onSubmit={({ body }) => save({ ...place, body })}

@@ -4,9 +4,8 @@ import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { Icon, Inline, Label, Touchable } from '../../components';
+import { Icon, Inline, Label, Touchable, useRoom } from '../../components';
 import { wordFor } from '../../locales/words';
 import { ContactButtons } from '../Contact/ContactButtons';
 import { ScoreSheet } from './ScoreSheet';
@@ -18,7 +17,7 @@ const ROOMY_WIDTH = 370;
 export function StudentHeader({ file, canEdit, onChangeStatus }) {
   const { t } = useTranslation('student');
   const [showsScore, setShowsScore] = useState(false);
-  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const isRoomy = useRoom().width >= ROOMY_WIDTH;
   const status = wordFor('status', file.status);
   const score = file.engagement_score;
   return (
@@ -28,19 +27,19 @@ export function StudentHeader({ file, canEdit, onChangeStatus }) {
           {canEdit ? (
             <Target label={t('status.change', { status })} onPress={onChangeStatus}>
               <Pill>
-                <Label tone="onHeader">{status}</Label>
+                <Word>{status}</Word>
                 {isRoomy && <Icon icon={ChevronDown} tone="onHeader" size={16} />}
               </Pill>
             </Target>
           ) : (
             <Pill>
-              <Label tone="onHeader">{status}</Label>
+              <Word>{status}</Word>
             </Pill>
           )}
           <Target label={t('score.explain', { score })} onPress={() => setShowsScore(true)}>
             <Pill>
               {isRoomy && <Icon icon={isPriority(file) ? Flame : Gauge} tone="onHeader" size={16} />}
-              <Label tone="onHeader">{score}</Label>
+              <Word>{score}</Word>
             </Pill>
           </Target>
         </Inline>
@@ -56,6 +55,8 @@ const Facts = styled(Inline)`
   min-height: ${({ theme }) => theme.target}px;
   margin: -8px 0px -4px;
 `;
+
+const Word = styled(Label).attrs({ tone: 'onHeader', maxFontSizeMultiplier: 1.2 })``;
 
 const Target = styled(Touchable)`
   justify-content: center;

@@ -32,9 +32,9 @@ const KINDS = {
   }),
   note: ({ body, application_id }) => ({ icon: StickyNote, values: { context: application_id ? 'shared' : undefined }, text: body }),
   upload: ({ name, kind }) => ({ icon: FileUp, values: { kind: wordFor('documentKind', kind) }, text: name }),
-  conversation: ({ channel, direction, body }) => ({
+  conversation: ({ channel, direction, body }, t) => ({
     icon: MessageCircle,
-    values: { channel: wordFor('channel', channel), direction: wordFor('direction', direction) },
+    values: { kind: t(`conversation:kind.${channel}.${direction}`) },
     text: body,
   }),
   task_done: ({ title }) => ({ icon: CircleCheck, text: title }),

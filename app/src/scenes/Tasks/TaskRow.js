@@ -4,8 +4,9 @@ import Redo from 'lucide-react-native/icons/redo';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Caption, Card, Checkbox, Fill, Icon, Inline, Strong, Subline, Touchable } from '../../components';
+import { Caption, Card, Checkbox, Fill, Icon, Inline, Label, Strong, Subline, Touchable, useRoom } from '../../components';
 import { useNow } from '../../hooks/useNow';
+import { formatDateTime } from '../../locales/dates';
 import { DateColumn } from './DateColumn';
 import { SwipeToComplete } from './SwipeToComplete';
 import { TaskTags } from './TaskTags';
@@ -18,6 +19,7 @@ function OneTask({ task, hideStudent }) {
   const navigation = useNavigation();
   const { mayChange, isOwn, blocker, toggleDone, moveTo } = useTaskActions(task);
   const group = taskGroup(task, useNow());
+  const { isCramped } = useRoom();
   const { title } = task;
   const isDue = group === 'today' || group === 'overdue';
   const open = () => navigation.navigate('Task', { id: task.id });
@@ -29,7 +31,7 @@ function OneTask({ task, hideStudent }) {
       {isDue && (
         <Postpone label={t('toTomorrow', { title })} disabledReason={blocker} onPress={onTap(postpone)}>
           <Icon icon={Redo} tone="quiet" size={16} />
-          <PostponeText maxFontSizeMultiplier={1.2}>{t('due.tomorrow')}</PostponeText>
+          <PostponeText maxFontSizeMultiplier={1.2}>{t('postpone')}</PostponeText>
         </Postpone>
       )}
     </Controls>
@@ -38,8 +40,9 @@ function OneTask({ task, hideStudent }) {
   const card = (onTap = (handler) => handler) => (
     <Card testID="task-row" trailing={mayChange && controls(onTap)} onPress={onTap(open)}>
       <Inline gap={14}>
-        <DateColumn at={task.due_at} tone={DATE_TONES[group]} />
+        {!isCramped && <DateColumn at={task.due_at} tone={DATE_TONES[group]} />}
         <Fill gap={4}>
+          {isCramped && <Label tone={DATE_TONES[group]}>{formatDateTime(task.due_at)}</Label>}
           <TaskTitle tone={task.done ? 'quiet' : 'text'} $done={task.done} numberOfLines={3}>
             {title}
           </TaskTitle>
