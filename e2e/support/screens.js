@@ -42,14 +42,14 @@ export async function countTaps(page, journey) {
   return counter.evaluate((taps) => taps.count);
 }
 
-/** Fails on any serious or critical fault that axe finds. It looks again while a transition settles. */
-export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  async function faults() {
-    const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-    return violations
-      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`));
-  }
-  await expect.poll(faults).toEqual([]);
+/** The serious and critical faults that axe finds. */
+export async function accessFaults(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`));
 }
+
+/** Looks again while a transition settles. */
+export const expectAccessible = (page) => expect.poll(() => accessFaults(page)).toEqual([]);

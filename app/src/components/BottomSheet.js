@@ -76,6 +76,8 @@ const Panel = styled(Animated.View)`
   max-width: ${({ theme }) => theme.maxWidth}px;
   border-top-left-radius: ${({ theme }) => theme.radius.card}px;
   border-top-right-radius: ${({ theme }) => theme.radius.card}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.line};
   background-color: ${({ theme }) => theme.colors.sheet};
 `;
 

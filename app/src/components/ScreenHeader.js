@@ -8,8 +8,6 @@ import { Heading, Strong, Subline, Title } from './Text';
 import { Touchable } from './Touchable';
 import { useRoom } from './useRoom';
 
-const SHORT_BELOW = 700;
-
 function HeaderAction({ label, icon, busy, onPress, ...rest }) {
   const { colors } = useTheme();
   if (icon && !busy) return <IconButton icon={icon} tone="onHeader" label={label} onPress={onPress} {...rest} />;
@@ -26,8 +24,8 @@ function HeaderAction({ label, icon, busy, onPress, ...rest }) {
  */
 export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = [], children }) {
   const { t } = useTranslation();
-  const { height } = useRoom();
-  const isSlim = Boolean(onBack) && !actions.some(Boolean) && height < SHORT_BELOW;
+  const { isShort } = useRoom();
+  const isSlim = Boolean(onBack) && !actions.some(Boolean) && isShort;
   const Words = smallTitle || isSlim ? Heading : Title;
   const back = <Back icon={ArrowLeft} tone="onHeader" size={24} label={t('back')} onPress={onBack} />;
   const buttons = (
@@ -38,7 +36,7 @@ export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = []
     </Actions>
   );
   return (
-    <Frame $hasBack={Boolean(onBack)} $slim={isSlim}>
+    <Frame $top={isSlim ? 8 : onBack ? 4 : 14} $bottom={isSlim ? 8 : 14}>
       {onBack && !isSlim && (
         <Inline spread>
           {back}
@@ -69,7 +67,7 @@ export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = []
 }
 
 const Frame = styled.View`
-  padding: ${({ $hasBack }) => ($hasBack ? 4 : 14)}px ${({ theme }) => theme.gutter}px ${({ $slim }) => ($slim ? 8 : 14)}px;
+  padding: ${({ $top }) => $top}px ${({ theme }) => theme.gutter}px ${({ $bottom }) => $bottom}px;
 `;
 
 const TitleLine = styled(Inline)`

@@ -41,7 +41,7 @@ export function useActionMenu() {
             paddingBottom: bottom + 8,
           },
           textStyle: { fontFamily: fonts.regular, color: colors.text },
-          titleTextStyle: { fontFamily: fonts.bold, fontSize: 18, color: colors.text },
+          titleTextStyle: { maxWidth: '100%', fontFamily: fonts.bold, fontSize: 18, color: colors.text },
           messageTextStyle: { fontFamily: fonts.regular, color: colors.quiet },
           separatorStyle: { backgroundColor: colors.line },
         },

@@ -10,7 +10,7 @@ import { screenDraftKey } from './useDraft';
 import { useForm } from './useForm';
 import { mayLeave, useLeaveGuard } from './useLeaveGuard';
 
-const SECONDARY = { minHeight: 52, maxWidth: '55%' };
+const SECONDARY = { minHeight: 52, maxWidth: '62%' };
 
 function SubmitButtons({ form, submitLabel, secondary, disabledReason }) {
   const { t } = useTranslation();

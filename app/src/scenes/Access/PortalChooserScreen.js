@@ -22,6 +22,7 @@ import {
   Stack,
   Subline,
   Title,
+  useRoom,
 } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { wordFor } from '../../locales/words';
@@ -81,18 +82,21 @@ export function PortalChooserScreen({ navigation }) {
 
 function Brand() {
   const { t } = useTranslation('access');
+  const { isShort } = useRoom();
   return (
-    <Stack gap={4} style={BRAND_SPACING}>
-      <Icon icon={GraduationCap} tone="onHeader" size={52} />
+    <Stack gap={4} style={isShort ? TIGHT_BRAND : ROOMY_BRAND}>
+      {!isShort && <Icon icon={GraduationCap} tone="onHeader" size={52} />}
       <Name role="heading" tone="onHeader" maxFontSizeMultiplier={1.3}>
         {t('common:appName')}
       </Name>
-      <Body tone="onHeader">{t('chooser.subtitle')}</Body>
+      <Body tone="onHeader" maxFontSizeMultiplier={1.3}>{t('chooser.subtitle')}</Body>
     </Stack>
   );
 }
 
-const BRAND_SPACING = { paddingBottom: 18 };
+const ROOMY_BRAND = { paddingBottom: 18 };
+// Moves up into the header's empty title line, so that all three portals show on a small phone.
+const TIGHT_BRAND = { marginTop: -52 };
 
 const Name = styled(Title)`
   font-size: 34px;

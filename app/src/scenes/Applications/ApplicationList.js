@@ -20,7 +20,8 @@ export function ApplicationList({ frame, startWith = {} }) {
   const list = usePagedList('/applications', filters);
   const { counts } = list.extra;
 
-  const empty = Object.values(filters).some(Boolean)
+  const isFiltered = Object.values(filters).some(Boolean);
+  const empty = isFiltered
     ? { icon: SearchX, title: t('list.noMatch'), action: { label: t('list.showAll'), onPress: () => setFilters({}) } }
     : { icon: GraduationCap, title: t('segment.empty'), message: t('list.emptyHelp') };
 
@@ -37,7 +38,7 @@ export function ApplicationList({ frame, startWith = {} }) {
         query={list}
         header={
           <>
-            <ApplicationFilters filters={filters} onChange={change} />
+            {(isFiltered || list.items.length > 0) && <ApplicationFilters filters={filters} onChange={change} />}
             {counts && list.items.length > 0 && <Caption aria-live="polite">{t('list.count', { count: totalOf(counts, filters.stage) })}</Caption>}
           </>
         }

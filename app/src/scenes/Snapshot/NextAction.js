@@ -5,11 +5,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Button, Chip, Fill, Inline, showError, showToast, Subline } from '../../components';
+import { Button, Chip, Inline, showError, showToast, Subline, useRoom } from '../../components';
 import { useQueuedWrites } from '../../hooks/useQueuedWrites';
 import { formatDateTime } from '../../locales/dates';
 
 const MORNING_HOUR = 10;
+const OWN_LINE = { width: '100%' };
+const BESIDE = { flex: 1 };
 
 /** Tomorrow morning, or in an hour when a deadline has come. */
 const dueTimeFor = ({ due_on }, now) => (due_on && due_on <= localDate(now) ? dayjs(now).add(1, 'hour').toDate() : daysLaterAt(now, 1, MORNING_HOUR));
@@ -18,6 +20,7 @@ export function NextAction({ action, leadId, canAdd, isTask, onAdd }) {
   const { t } = useTranslation('snapshot');
   const { createTask } = useQueuedWrites();
   const isAdding = useRef(false);
+  const { isCramped } = useRoom();
   const { title } = action;
 
   async function add() {
@@ -34,10 +37,8 @@ export function NextAction({ action, leadId, canAdd, isTask, onAdd }) {
   }
 
   return (
-    <Line>
-      <Fill>
-        <Subline tone="text">{title}</Subline>
-      </Fill>
+    <Line wrap={isCramped}>
+        <Subline tone="text" style={isCramped ? OWN_LINE : BESIDE}>{title}</Subline>
       {isTask && <Chip tone="success" icon={Check} label={t('isTask')} />}
       {canAdd && !isTask && <Button compact icon={Plus} label={t('addTask')} aria-label={t('addTaskFor', { title })} onPress={add} />}
     </Line>
