@@ -23,10 +23,20 @@ async function expectUsable(page, what) {
   await expect.soft.poll(async () => [...(await accessFaults(page)), ...(await smallTargets(page))], { message: what }).toEqual([]);
 }
 
+/** Follows a link as the browser's own history does, which spares loading the app again. */
+async function follow(page, link) {
+  const leaving = await page.getByRole('heading').first().elementHandle();
+  await page.evaluate((address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, link);
+  await leaving.waitForElementState('hidden');
+  await page.getByRole('heading').first().waitFor();
+}
+
 async function visit(page, [name, params, sheets = []]) {
   const link = linkTo(PATHS[name], params);
-  await page.goto(link);
-  await page.getByRole('heading').first().waitFor();
+  await follow(page, link);
   await expectUsable(page, link);
   expect(new URL(page.url()).pathname).toBe(link.split('?')[0]);
   if (name !== 'NotAvailable') await expect(shown(page, /^(Not available|Could not load this)$/)).toHaveCount(0);
@@ -47,11 +57,14 @@ test('every registered screen is visited', () => {
 test('no screen has a serious axe fault or a target under 44 points', async ({ page, workspace, signIn }) => {
   test.setTimeout(8 * 60_000);
   async function enterAs(account) {
-    if (account === 'nobody') return;
+    if (account === 'nobody') {
+      // The sign-in screen opens only once a portal is chosen.
+      await page.goto('/app/');
+      return page.getByRole('button', { name: /^Counsellor/ }).click();
+    }
     await page.evaluate(() => sessionStorage.clear());
-    if (account !== 'returning') return signIn(account);
-    await page.goto('/app/');
-    await page.getByRole('button', { name: /^Counsellor/ }).click();
+    // No list of visits starts here, so the first link leads away.
+    await signIn(account, 'unsent');
   }
 
   for (const [account, visits] of Object.entries(visitsWith(await recordsToVisit(workspace)))) {

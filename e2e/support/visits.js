@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { addLead } from '../../api/test/support/records.js';
-import { previewSheet } from '../../api/test/support/sheets.js';
+import { importSheet } from '../../api/test/support/sheets.js';
 
 const REGISTRY = new URL('../../app/src/navigation/screens/', import.meta.url);
 
@@ -33,7 +33,7 @@ export async function recordsToVisit(workspace) {
     application: application.id,
     task: tasks[0].id,
     document: documents[0].id,
-    import: (await previewSheet(counsellor, 'Name,Phone\nImported Person,+447700900123\nNo Number,1\n')).id,
+    import: (await importSheet(counsellor, 'Name,Phone\nImported Person,+447700900123\nNo Number,1\n')).id,
     account: counsellor.id,
     supportRequest: (await counsellor.must.post('/support-requests', { subject: 'Help', message: 'It is stuck.' })).id,
   };
@@ -46,8 +46,7 @@ const SEGMENTS = ['applications', 'tasks', 'notes', 'documents', 'conversation',
  * A screen that several portals share is listed again only where it looks different.
  */
 export const visitsWith = (ids) => ({
-  nobody: [['PortalChooser'], ['ResetPassword'], ['SetPassword', { token: 'unused' }], ['Help'], ['Privacy'], ['About']],
-  returning: [['SignIn']],
+  nobody: [['PortalChooser'], ['SignIn'], ['ResetPassword'], ['SetPassword', { token: 'unused' }], ['Help'], ['Privacy'], ['About']],
   counsellor: [
     ['Home'],
     ['Leads', {}, ['Filters']],
@@ -77,6 +76,7 @@ export const visitsWith = (ids) => ({
     ['Support'],
   ],
   institution: [['InstitutionHome'], ['Application', { id: ids.application }], ['Settings']],
+  accounts: [['AdminHome']],
   admin: [
     ['Dashboard'],
     ['Leads'],

@@ -7,9 +7,7 @@ export function FilterFooter({ showLabel, onReset, onShow }) {
   const { t } = useTranslation();
   return (
     <Inline>
-      <Fill>
-        <Button label={t('search.reset')} onPress={onReset} />
-      </Fill>
+      <Button label={t('search.reset')} onPress={onReset} />
       <Fill>
         <Button variant="filled" label={showLabel} onPress={onShow} />
       </Fill>

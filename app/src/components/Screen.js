@@ -11,7 +11,7 @@ import { SyncBar } from './SyncBar';
  * The frame of every screen: the teal header and the sheet, clear of the system bars and the keyboard.
  * `header` goes under the title, `footer` is pinned under the body, and a pushed screen gets its back arrow by itself.
  */
-export function Screen({ title, smallTitle, subtitle, actions, header, footer, onBack, hideUnsent, children }) {
+export function Screen({ title, subtitle, actions, header, footer, onBack, hideUnsent, children }) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isPushed = useNavigationState((state) => state.type === 'stack' && state.routes[0].key !== key);
@@ -20,12 +20,7 @@ export function Screen({ title, smallTitle, subtitle, actions, header, footer, o
   return (
     <Ground style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
       <Column behavior="padding">
-        <ScreenHeader
-          title={title}
-          smallTitle={smallTitle}
-          subtitle={subtitle}
-          actions={actions}
-          onBack={onBack ?? (isPushed ? () => navigation.goBack() : undefined)}>
+        <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack ?? (isPushed ? () => navigation.goBack() : undefined)}>
           {header}
         </ScreenHeader>
         <Sheet style={{ paddingBottom: isTab ? 0 : insets.bottom }}>

@@ -8,6 +8,8 @@ import { Heading, Strong, Subline, Title } from './Text';
 import { Touchable } from './Touchable';
 import { useRoom } from './useRoom';
 
+const LONG_TITLE = 21;
+
 function HeaderAction({ label, icon, busy, onPress, ...rest }) {
   const { colors } = useTheme();
   if (icon && !busy) return <IconButton icon={icon} tone="onHeader" label={label} onPress={onPress} {...rest} />;
@@ -22,11 +24,12 @@ function HeaderAction({ label, icon, busy, onPress, ...rest }) {
  * With a back arrow the actions share its row, above the title; without one they share the title's.
  * In a short window a lone arrow sits beside the title, which leaves a form some room above the keyboard.
  */
-export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = [], children }) {
+export function ScreenHeader({ title, subtitle, onBack, actions = [], children }) {
   const { t } = useTranslation();
   const { isShort } = useRoom();
   const isSlim = Boolean(onBack) && !actions.some(Boolean) && isShort;
-  const Words = smallTitle || isSlim ? Heading : Title;
+  const isLong = title?.length > LONG_TITLE;
+  const Words = isLong || isSlim ? Heading : Title;
   const back = <Back icon={ArrowLeft} tone="onHeader" size={24} label={t('back')} onPress={onBack} />;
   const buttons = (
     <Actions gap={0}>
@@ -48,7 +51,7 @@ export function ScreenHeader({ title, smallTitle, subtitle, onBack, actions = []
           {isSlim && back}
           <Fill gap={2}>
             {Boolean(title) && (
-              <Words role="heading" tone="onHeader" numberOfLines={smallTitle ? 2 : 3} maxFontSizeMultiplier={1.4}>
+              <Words role="heading" tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                 {title}
               </Words>
             )}

@@ -40,7 +40,7 @@ export function useActionMenu() {
             maxHeight,
             paddingBottom: bottom + 8,
           },
-          textStyle: { fontFamily: fonts.regular, color: colors.text },
+          textStyle: { flexShrink: 1, fontFamily: fonts.regular, color: colors.text },
           titleTextStyle: { maxWidth: '100%', fontFamily: fonts.bold, fontSize: 18, color: colors.text },
           messageTextStyle: { fontFamily: fonts.regular, color: colors.quiet },
           separatorStyle: { backgroundColor: colors.line },

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Body, Button, confirm, PagedList, RecordFrame, Screen, Select, showToast, SyncStatusContext } from '../../src/components';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Body, BottomSheet, Button, confirm, PagedList, RecordFrame, Screen, Select, showToast, SyncStatusContext } from '../../src/components';
 import { renderScreen } from '../support/renderScreen';
 
 const button = (name) => screen.getByRole('button', { name });
@@ -33,6 +34,19 @@ test('a toast undoes once and goes', async () => {
   await fireEvent.press(button('Undo'));
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Task completed')).toBeNull();
+});
+
+test('a toast shows inside an open sheet, and stays when the sheet closes', async () => {
+  function Subject() {
+    const [isOpen, setOpen] = useState(true);
+    return <BottomSheet visible={isOpen} title="Outcome" onClose={() => setOpen(false)} />;
+  }
+  await renderScreen(Subject);
+  await act(async () => showToast('Conversation logged'));
+  expect(within(screen.getByLabelText('Outcome')).getByText('Conversation logged')).toBeOnTheScreen();
+  await fireEvent.press(button('Close'));
+  expect(screen.queryByLabelText('Outcome')).toBeNull();
+  expect(screen.getByText('Conversation logged')).toBeOnTheScreen();
 });
 
 test('a screen says when it is offline, and leads to refused work before waiting work', async () => {

@@ -50,11 +50,7 @@ function Outcome({ record: { id, name, status, counts, has_problems, kept, creat
   }
 
   return (
-    <Screen
-      smallTitle
-      title={name}
-      subtitle={formatDateTime(created_at)}
-      footer={<Button variant="filled" label={t('result.showLeads')} onPress={showLeads} />}>
+    <Screen title={name} subtitle={formatDateTime(created_at)} footer={<Button variant="filled" label={t('result.showLeads')} onPress={showLeads} />}>
       <ScrollBody gap={14} onRefresh={refresh}>
         {isUndone ? (
           <>

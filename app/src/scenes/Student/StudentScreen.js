@@ -12,8 +12,6 @@ import { StudentHeader } from './StudentHeader';
 import { useNeighbours } from './useNeighbours';
 import { useStudentMenu } from './useStudentMenu';
 
-const LONG_NAME = 20;
-
 function useRememberOpened(file) {
   const { open } = useRecentActions();
   const isFocused = useIsFocused();
@@ -36,7 +34,6 @@ function StudentFile({ file, segment, neighbours }) {
   return (
     <Screen
       title={fullName(file)}
-      smallTitle={fullName(file).length > LONG_NAME}
       actions={[...neighbours, canEdit && { label: t('common:moreActions'), icon: EllipsisVertical, onPress: menu.open }]}
       header={
         <>
