@@ -38,10 +38,11 @@ test('a toast undoes once and goes', async () => {
 
 test('a toast shows inside an open sheet, and stays when the sheet closes', async () => {
   function Subject() {
-    const [isOpen, setOpen] = useState(true);
-    return <BottomSheet visible={isOpen} title="Outcome" onClose={() => setOpen(false)} />;
+    const [isOpen, setOpen] = useState(false);
+    return isOpen ? <BottomSheet title="Outcome" onClose={() => setOpen(false)} /> : <Button label="Log" onPress={() => setOpen(true)} />;
   }
   await renderScreen(Subject);
+  await fireEvent.press(button('Log'));
   await act(async () => showToast('Conversation logged'));
   expect(within(screen.getByLabelText('Outcome')).getByText('Conversation logged')).toBeOnTheScreen();
   await fireEvent.press(button('Close'));
