@@ -89,7 +89,9 @@ function Brand() {
       <Name role="heading" tone="onHeader" maxFontSizeMultiplier={1.3}>
         {t('common:appName')}
       </Name>
-      <Body tone="onHeader" maxFontSizeMultiplier={1.3}>{t('chooser.subtitle')}</Body>
+      <Body tone="onHeader" maxFontSizeMultiplier={1.3}>
+        {t('chooser.subtitle')}
+      </Body>
     </Stack>
   );
 }

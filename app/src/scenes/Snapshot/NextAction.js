@@ -38,7 +38,9 @@ export function NextAction({ action, leadId, canAdd, isTask, onAdd }) {
 
   return (
     <Line wrap={isCramped}>
-        <Subline tone="text" style={isCramped ? OWN_LINE : BESIDE}>{title}</Subline>
+      <Subline tone="text" style={isCramped ? OWN_LINE : BESIDE}>
+        {title}
+      </Subline>
       {isTask && <Chip tone="success" icon={Check} label={t('isTask')} />}
       {canAdd && !isTask && <Button compact icon={Plus} label={t('addTask')} aria-label={t('addTaskFor', { title })} onPress={add} />}
     </Line>
