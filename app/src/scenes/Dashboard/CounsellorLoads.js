@@ -30,7 +30,7 @@ export function CounsellorLoads({ counsellors }) {
         <Card key={id} testID="counsellor-load">
           <Strong numberOfLines={2}>{full_name}</Strong>
           {spansOrganisations && <Subline numberOfLines={1}>{org_name}</Subline>}
-          <Inline top wrap gap={6}>
+          <Inline top wrap gap={14}>
             <Load label={t('load.open')} count={open_leads} tone="primary" onPress={open.leads({ owner: id, open: true })} />
             <Load label={t('load.overdue')} count={overdue_tasks} tone="danger" onPress={open.overdueTasks({ assignee: id })} />
             <Load
