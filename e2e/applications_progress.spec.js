@@ -1,5 +1,6 @@
 import { addApplication, addLead, inDays } from '../api/test/support/records.js';
 import { expect, test } from './support/fixtures.js';
+import { pickFromMenu } from './support/leads.js';
 import { button, countTaps, expectAccessible, field, shown } from './support/screens.js';
 
 async function submittedCase(apiAs) {
@@ -88,7 +89,7 @@ test('a second institution reuses the programme and intake, takes a requirement,
   await expect(shown(page, 'Needs attention')).toBeHidden();
 
   await button(page, 'More actions').click();
-  await button(page, 'Delete draft').click();
+  await pickFromMenu(page, 'Delete draft');
   await button(page, 'Delete').click();
   await expect(page.getByTestId('application')).toHaveCount(1);
   expect(await api.all(`/applications?lead_id=${lead.id}`)).toMatchObject([{ stage: 'submitted' }]);

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { addDocument, PDF, pdfOfSize, PNG } from '../api/test/support/documents.js';
 import { addLead } from '../api/test/support/records.js';
 import { expect, test as base } from './support/fixtures.js';
+import { pickFromMenu } from './support/leads.js';
 import { button, expectAccessible, field, shown } from './support/screens.js';
 
 const test = base.extend({
@@ -23,13 +24,13 @@ async function pick(page, source, name, bytes) {
   const file = test.info().outputPath(name);
   await writeFile(file, bytes);
   const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
+  await pickFromMenu(page, source);
   await (await chooser).setFiles(file);
 }
 
 async function act(page, name, action) {
   await button(page, `Actions for ${name}`).click();
-  await button(page, action).click();
+  await pickFromMenu(page, action);
 }
 
 test('a 25 MB PDF is rejected with the size message, and a file of another type with its own', async ({ page, student }) => {

@@ -1,6 +1,7 @@
 import { addLead } from '../api/test/support/records.js';
 import { JUST_PAST_MIDNIGHT, openSegment, startClocksAt, taskRow } from './support/casework.js';
 import { expect, test } from './support/fixtures.js';
+import { pickFromMenu } from './support/leads.js';
 import { button, countTaps, expectAccessible, field, shown } from './support/screens.js';
 
 const PRIYA = { first_name: 'Priya', last_name: 'Nair', phone: '+447700900123' };
@@ -75,7 +76,7 @@ test('a call from the lead list is logged without opening the file', async ({ pa
   await signIn('newcomer', 'leads');
 
   await button(page, 'Quick add for Priya Nair').click();
-  await button(page, 'Call now').click();
+  await pickFromMenu(page, 'Call now');
   await choice(page, 'No answer').click();
   await button(page, 'Save').click();
 

@@ -4,6 +4,7 @@ import { addEntry, addLead, addNote } from '../api/test/support/records.js';
 import { JUST_PAST_MIDNIGHT, openSegment, startClocksAt } from './support/casework.js';
 import { wholeCaseloadSaved } from './support/connection.js';
 import { expect, test } from './support/fixtures.js';
+import { pickFromMenu } from './support/leads.js';
 import { button, expectAccessible, field, shown } from './support/screens.js';
 
 test.beforeEach(({ page, workspace }) => startClocksAt(page, workspace, JUST_PAST_MIDNIGHT));
@@ -29,13 +30,13 @@ test("notes are added, corrected and deleted by their author, and a colleague's 
   await expectAccessible(page);
 
   await button(page, 'Edit or delete note').click();
-  await button(page, 'Edit note').click();
+  await pickFromMenu(page, 'Edit note');
   await field(page, 'Note').fill('Prefers York.');
   await button(page, 'Save').click();
   await expect(notes.filter({ hasText: 'Prefers York.' })).toContainText('edited');
 
   await button(page, 'Edit or delete note').click();
-  await button(page, 'Delete note').click();
+  await pickFromMenu(page, 'Delete note');
   await button(page, 'Delete').click();
   await expect(notes).toContainText(['Ask about funding.']);
   await expect(notes).toHaveCount(1);
@@ -71,7 +72,7 @@ test('an entry goes where its time puts it, under its day, and its author can co
   const met = page.getByTestId('entry').filter({ hasText: 'Met at the fair.' });
   await expect(met).not.toContainText('Pending');
   await button(met, 'Edit or delete entry').click();
-  await button(page, 'Edit entry').click();
+  await pickFromMenu(page, 'Edit entry');
   await page.getByRole('radio', { name: 'Meeting' }).click();
   await button(page, 'Save').click();
   await expect(met).toContainText(/^Meeting.*10:00/);

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { button, field } from './screens.js';
 
 export const pageTitle = (page, name) => page.getByRole('heading', { name, exact: true }).filter({ visible: true });
@@ -12,5 +13,11 @@ export async function fillFields(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 
-/** Picks from the action menu, whose entries follow everything else in the page. */
-export const pickFromMenu = (page, name) => button(page, name).last().click();
+/** Picks from the action menu, whose entries follow everything else in the page. The menu ignores a tap until it has slid in. */
+export async function pickFromMenu(page, name) {
+  const entry = await button(page, name).last().elementHandle();
+  await expect(async () => {
+    if (await entry.isVisible()) await entry.click({ timeout: 2000 });
+    await entry.waitForElementState('hidden', { timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
+}
