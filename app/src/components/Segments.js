@@ -64,7 +64,7 @@ export function Segments({ options, value, onChange, label, stacked }) {
                   </Label>
                   {stacked && (
                     <Caption tone={tone} maxFontSizeMultiplier={1.3}>
-                      {option.count ?? ' '}
+                      {option.count ?? '–'}
                     </Caption>
                   )}
                 </Face>

@@ -1,4 +1,4 @@
-import { fullName } from '@admissions/rules';
+import { formatPhone, fullName } from '@admissions/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, useFormField } from '../../components';
@@ -20,7 +20,7 @@ export function StudentField({ known }) {
       label={t('student')}
       placeholder={t('noStudent')}
       valueLabel={chosen ? fullName(chosen) : known?.lead_name}
-      options={leads.items.map((lead) => ({ value: lead.id, label: fullName(lead), description: lead.phone ?? lead.email }))}
+      options={leads.items.map((lead) => ({ value: lead.id, label: fullName(lead), description: lead.phone ? formatPhone(lead.phone) : lead.email }))}
       query={leads}
       onSearch={setQ}
       empty={{ message: t('noStudents') }}
