@@ -39,7 +39,7 @@ function SessionNavigation({ session, initialState, onHeld }) {
     <NavigationContainer
       ref={navigation}
       theme={theme}
-      linking={linkingFor(session, onHeld)}
+      linking={linkingFor(session, onHeld, !initialState)}
       initialState={initialState}
       onReady={() => setReady(true)}
       documentTitle={FIXED_TITLE}
@@ -60,10 +60,12 @@ function SessionNavigation({ session, initialState, onHeld }) {
 function ReadyNavigation({ session }) {
   const { user } = session;
   const heldLink = useRef(null);
-  const hasOpened = useRef(false);
+  // A phone tells the opening link only after a wait, so the first container must stay the first through other renders.
+  const [openedAs] = useState(user?.id);
+  const [isFirst, setFirst] = useState(true);
+  if (isFirst && user?.id !== openedAs) setFirst(false);
 
   useEffect(() => {
-    hasOpened.current = true;
     if (user) heldLink.current = null;
   }, [user]);
 
@@ -73,7 +75,7 @@ function ReadyNavigation({ session }) {
     heldLink.current = path;
   };
 
-  return <SessionNavigation key={user?.id} session={session} initialState={hasOpened.current ? afresh : undefined} onHeld={hold} />;
+  return <SessionNavigation key={user?.id} session={session} initialState={isFirst ? undefined : afresh} onHeld={hold} />;
 }
 
 export function Navigation() {

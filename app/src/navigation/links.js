@@ -1,8 +1,9 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { routesFor } from './routes';
 
 const WEB_ROOT = '/app';
+const SCHEME = 'admissions://';
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
@@ -51,9 +52,11 @@ export function resolveLink(link, session) {
 }
 
 /** React Navigation's linking options for admissions:// on a phone and /app/ in a browser. */
-export function linkingFor(session, onHeld) {
+export function linkingFor(session, onHeld, followsOpeningLink) {
   return {
-    prefixes: ['admissions://'],
+    prefixes: [SCHEME],
+    // The library's own gives up after 150 ms, less than a slow phone's start, and with no link would skip `openingState`.
+    getInitialURL: async () => (followsOpeningLink ? ((await Linking.getInitialURL()) ?? SCHEME) : null),
     config: configFor(session.user),
     getStateFromPath(path) {
       const { state, held } = resolveLink(path, session);
