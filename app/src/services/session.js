@@ -69,9 +69,13 @@ export function startSession() {
   inTurn(restore).then(refreshUser);
   return () => {
     stops.forEach((stop) => stop());
-    return inTurn(() => {
+    // Android can drop the app's window and later open a new one in the same process, which must not find a closed account.
+    return inTurn(async () => {
+      const { account } = session.get();
       credentials = null;
-      return session.get().account?.close();
+      update({ ready: false, user: null, account: null });
+      await account?.close();
+      queryClient.clear();
     });
   };
 }

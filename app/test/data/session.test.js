@@ -106,3 +106,14 @@ test('a sign-out that was cut short is finished at the next start', async () => 
   await phone.restart();
   expect(savedStores()).toEqual([]);
 });
+
+test('a window reopened in the same process waits for the session, and never sees the closed account', async () => {
+  const { id } = await phone.signIn('counsellor');
+  await phone.services.startSession()();
+  expect(current()).toMatchObject({ ready: false, account: null });
+
+  const stop = phone.services.startSession();
+  await eventually(() => expect(current().ready).toBe(true));
+  expect((await phone.account.request({ path: '/me' })).data.id).toBe(id);
+  await stop();
+});
