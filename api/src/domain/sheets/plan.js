@@ -14,7 +14,7 @@ const workers = new Piscina({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 1000,
-  resourceLimits: { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 16 },
+  resourceLimits: { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 32 },
 });
 
 async function readPlan(bytes, choices) {
