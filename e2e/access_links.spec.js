@@ -18,7 +18,7 @@ test("a link to another portal's screen is not available", async ({ page, signIn
 });
 
 test("the browser's back and forward buttons move between screens", async ({ page, signIn }) => {
-  await signIn('accounts');
+  await signIn('admin');
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Settings' }).click();
   await expect(page).toHaveURL('/app/settings');
