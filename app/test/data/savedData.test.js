@@ -100,7 +100,7 @@ test('stores are encrypted under keys from the keychain, and the token is only t
   await signInAndSync();
   const secrets = [...globalThis.fakeKeychain.values()].map(({ password }) => password);
   const stores = [...globalThis.fakeDisk.stores].filter(([name]) => name !== 'preferences');
-  expect(stores).toHaveLength(2);
+  expect(stores).toHaveLength(3);
   for (const [, { encryptionKey }] of stores) {
     expect(encryptionKey).toHaveLength(32);
     expect(secrets.some((secret) => secret.includes(JSON.stringify(encryptionKey)))).toBe(true);
@@ -140,7 +140,8 @@ test.each([
   await eventually(() => expect(phone.link.openSockets()).toBe(0));
 
   phone.goOnline();
-  await eventually(() => expect([...globalThis.fakeKeychain.keys()]).toEqual([`org.admissions.outbox-${api.user.id}`]));
+  const keysOfUnsentWork = ['drafts', 'outbox'].map((store) => `org.admissions.${store}-${api.user.id}`);
+  await eventually(() => expect([...globalThis.fakeKeychain.keys()].sort()).toEqual(keysOfUnsentWork));
   await signInAndSync('newcomer');
   expect([phone.saved.leads.size, phone.saved.tasks.size, phone.account.recent.items.get()]).toEqual([0, 0, []]);
 });
