@@ -1,5 +1,6 @@
 import { formatPhone } from '#rules';
 import { addApplication, addLead } from '../api/test/support/records.js';
+import { offlineBar } from './support/connection.js';
 import { expect, test } from './support/fixtures.js';
 import { button, expectAccessible, field, shown } from './support/screens.js';
 
@@ -57,5 +58,22 @@ test('one request fills Home, and a case takes only a note and a stage update', 
   await field(page, 'Note').fill('The visa letter is on its way.');
   await button(page, 'Save').click();
   await expect(page.getByTestId('note')).toContainText('The visa letter is on its way.');
-  expect((await api.all('/notifications')).map(({ kind }) => kind)).toEqual(['shared_note', 'stage_change']);
+  await expect.poll(async () => (await api.all('/notifications')).map(({ kind }) => kind)).toEqual(['shared_note', 'stage_change']);
+});
+
+test('a note written with no signal is marked pending, and reaches the counsellor afterwards', async ({ page, context, apiAs, signIn }) => {
+  const api = await apiAs('newcomer');
+  const { id } = await addApplication(api, await addLead(api));
+  await signIn('institution', `applications/${id}`);
+  await expect(shown(page, /reads what is written here/)).toBeVisible();
+  await context.setOffline(true);
+  await expect(offlineBar(page)).toBeVisible();
+  await button(page, 'Add a shared note').click();
+  await field(page, 'Note').fill('Please send the transcript.');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('note')).toContainText('Pending');
+
+  await context.setOffline(false);
+  await expect(page.getByTestId('note')).not.toContainText('Pending');
+  expect(await api.must.get(`/notes?application_id=${id}`)).toMatchObject([{ body: 'Please send the transcript.' }]);
 });

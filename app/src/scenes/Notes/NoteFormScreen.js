@@ -8,7 +8,6 @@ import { useLeadFile } from '../../hooks/useLeadFile';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useQueuedWrites } from '../../hooks/useQueuedWrites';
 import { useSession } from '../../hooks/useSession';
-import { useWrite } from '../../hooks/useWrite';
 import { EditFrame } from '../Editing/EditFrame';
 import { useEdit } from '../Editing/useEdit';
 
@@ -29,21 +28,15 @@ function NoteForm({ isShared, body = '', ...form }) {
 
 function NewNote({ place, onSaved }) {
   const { t } = useTranslation('notes');
-  const { user } = useSession();
   const { createNote } = useQueuedWrites();
-  const { create } = useWrite();
-  const offlineReason = useOfflineReason();
-  const isInstitution = user.role === 'institution';
-  const { data: lead } = useLeadFile(isInstitution ? null : place.lead_id);
+  const { data: lead } = useLeadFile(place.lead_id);
   const { data: application } = useApplication(place.application_id);
-  const save = isInstitution ? (note) => create('/notes', note) : createNote;
   return (
     <NoteForm
       title={t('new')}
       subtitle={lead ? fullName(lead) : application?.student_name}
       isShared={Boolean(place.application_id)}
-      disabledReason={isInstitution ? offlineReason : undefined}
-      onSubmit={({ body }) => save({ ...place, body })}
+      onSubmit={({ body }) => createNote({ ...place, body })}
       onSaved={onSaved}
     />
   );
