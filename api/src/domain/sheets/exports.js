@@ -8,7 +8,7 @@ import { visibleLeads } from '../visibility.js';
 const BATCH_ROWS = 1000;
 
 /** An import matches each of these headers to its field again, but for the last four, which the server decides. */
-export const EXPORT_COLUMNS = {
+const EXPORT_COLUMNS = {
   first_name: 'First name',
   last_name: 'Last name',
   email: 'Email',
