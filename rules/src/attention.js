@@ -18,10 +18,9 @@ export function passportExpiry(documents) {
   return passports.reduce((latest, { expires_on }) => (latest && latest > expires_on ? latest : expires_on), null);
 }
 
-/** Why an application needs attention, the most pressing reason first. */
-export function attentionReasons({ stage, stage_changed_at, requirements }, passportExpiresOn, now, today) {
+/** Why an application needs attention, the most pressing reason first. Pass `limit` when asking about many. */
+export function attentionReasons({ stage, stage_changed_at, requirements }, passportExpiresOn, now, today, limit = attentionThresholds(now, today)) {
   if (!OPEN_STAGES.includes(stage)) return [];
-  const limit = attentionThresholds(now, today);
   const reasons = requirements
     .filter(({ met, due_on }) => !met && due_on && due_on <= limit.requirementDue)
     .sort((a, b) => millis(a.due_on) - millis(b.due_on))

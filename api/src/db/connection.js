@@ -52,8 +52,8 @@ function connectToPostgres(databaseUrl) {
     hooks: {
       afterConnect(client) {
         dropWhenSilent(client);
-        // Compiling a query takes longer than any of ours runs.
-        return client.query('set jit = off');
+        // Compiling a query takes longer than any of ours runs. And the default page cost, made for spinning disks, reads a whole table for one caseload.
+        return client.query('set jit = off; set random_page_cost = 1.1');
       },
     },
   });

@@ -6,12 +6,12 @@ const MOST_ROWS = 50;
 
 export async function readHome(user, tz) {
   const tasksIn = async (group) => (await listTasks(user, { group, tz, limit: MOST_ROWS })).data;
-  const attention = await needingAttention(user, tz);
+  const attention = await needingAttention(user, tz, MOST_ROWS);
   return {
     today: await tasksIn('today'),
     overdue: await tasksIn('overdue'),
     priority: await topPriorityLeads(user),
-    attention: attention.slice(0, MOST_ROWS),
-    counts: { ...(await countTasks(user, { tz }, ['today', 'overdue'])), attention: attention.length },
+    attention: attention.applications,
+    counts: { ...(await countTasks(user, { tz }, ['today', 'overdue'])), attention: attention.count },
   };
 }

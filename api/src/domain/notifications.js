@@ -1,7 +1,7 @@
 import { fullName } from '#rules';
 import { hintAfterCommit } from '../adapters/live.js';
 import { ordering, page } from '../db/paging.js';
-import { allOf, firstRow, iso, raw, sql } from '../db/query.js';
+import { allOf, firstRow, iso, PREPARED, raw, sql } from '../db/query.js';
 import { Notification } from '../models/index.js';
 import { notAvailable } from '../refusal.js';
 import { readUsers } from './access/sessions.js';
@@ -36,8 +36,11 @@ function selectFor(user) {
 
 export async function listNotifications(user, { since, ...paging }) {
   const where = allOf(sql`n.user_id = ${user.id}`, since && sql`n.created_at > ${since}`);
-  const items = await page({ select: selectFor(user), where, order: ORDER }, paging);
-  return { ...items, unread: await Notification.count({ where: { user_id: user.id, read: false } }) };
+  const items = await page({ select: selectFor(user), where, order: ORDER }, paging, PREPARED);
+  return {
+    ...items,
+    ...(await firstRow(sql`select count(*)::integer as unread from notifications where user_id = ${user.id} and not read`, PREPARED)),
+  };
 }
 
 export async function markRead(user, id, read) {

@@ -1,6 +1,6 @@
 import { clock } from '../../clock.js';
 import { page } from '../../db/paging.js';
-import { firstRow, sql } from '../../db/query.js';
+import { firstRow, PREPARED, sql } from '../../db/query.js';
 import { Note } from '../../models/index.js';
 import { forbidden, invalid, notAvailable } from '../../refusal.js';
 import { createOnce } from '../createOnce.js';
@@ -12,7 +12,7 @@ import { NOTE_ORDER, NOTES } from './views.js';
 
 const shownTo = (user) => (note) => (user.role === 'institution' ? { ...note, lead_id: null } : note);
 
-const view = (user, id) => firstRow(sql`${NOTES} where n.id = ${id}`).then(shownTo(user));
+const view = (user, id) => firstRow(sql`${NOTES} where n.id = ${id}`, PREPARED).then(shownTo(user));
 
 /** A note is on an application, where its institution reads it, or else private to the file. */
 async function findPlace(user, { lead_id, application_id }, options) {

@@ -25,7 +25,7 @@ const IS_OPEN = raw(`l.status not in (${CLOSED_STATUSES.map((status) => `'${stat
 export const searchConditions = (q, text = 'l.search_text') => searchTerms(q).map((term) => sql`${raw(text)} like ${`%${term}%`}`);
 
 /** What the filters ask of a lead. Lists, counts and exports share it, so that they agree. It does not check visibility. */
-export function filterConditions(filters) {
+export function filterConditions(filters, searchText) {
   return allOf(
     filters.status && sql`l.status = ${filters.status}`,
     filters.owner && sql`l.owner_id = ${filters.owner}`,
@@ -37,7 +37,7 @@ export function filterConditions(filters) {
     filters.never_contacted && sql`l.status = 'new' and not l.has_conversation`,
     filters.no_region && sql`l.region_key is null`,
     ...KEYED_FILTERS.map((field) => filters[field] && sql`${raw(`l.${field}_key`)} = ${matchKey(filters[field])}`),
-    ...searchConditions(filters.q)
+    ...searchConditions(filters.q, searchText)
   );
 }
 
@@ -45,7 +45,8 @@ export function filterConditions(filters) {
 export const planFor = (user) => (leadScope(user)?.owner_id ? PREPARED : undefined);
 
 export function listLeads(user, { limit, cursor, ...filters }) {
-  const where = allOf(visibleLeads(user), filterConditions(filters));
+  // Reading one caseload is quicker than the search index of all leads, which an expression cannot use.
+  const where = allOf(visibleLeads(user), filterConditions(filters, planFor(user) && "(l.search_text || '')"));
   const order = ORDERS[leadSort(filters)];
   // Few leads need an owner, which the planner cannot know. `offset 0` makes it find them first, rather than walk all leads in order.
   const query = filters.needs_owner
