@@ -22,6 +22,8 @@ module.exports = {
   moduleNameMapper: { '^#viewer-page$': '<rootDir>/test/support/viewerPage.json', '^lucide-react-native/icons/(.*)$': `${lucide}/icons/$1.js` },
   transform: { '\\.js$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.cjs') }] },
   transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join('|')})/)`],
+  // Jest would leave one of two cores idle.
+  maxWorkers: 2,
   // The first test of a file pays for compiling React Native.
   testTimeout: 60000,
 };
