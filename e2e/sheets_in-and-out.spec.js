@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import iconv from 'iconv-lite';
 import { addLead, addNote } from '../api/test/support/records.js';
 import { expect, test } from './support/fixtures.js';
 import { leadRows, pickFromMenu } from './support/leads.js';
@@ -12,7 +13,7 @@ Zoë Fairgoer;+44 7700 900602;05/03/2026;
 ISHITA FAIRGOER;9876500601;04/03/2026;
 Rounded Fairgoer;9.19877E+11;06/03/2026;
 `;
-const PAIR = 'Name,Phone\nAsha Pair,07700 900603\nRavi Pair,07700 900604\n';
+const PAIR = iconv.encode('Name,Phone\nAsha Pair,07700 900603\nŁukasz Pair,07700 900604\n', 'cp1250');
 
 const counts = (page) => page.getByTestId('import-counts').filter({ visible: true });
 const containing = (page, name) => page.getByRole('button', { name });
@@ -71,7 +72,11 @@ test('a file is previewed, corrected, imported and undone, and the lead that was
   await expect(leadRows(page)).toHaveText([/Zoë Fairgoer/]);
 });
 
-test("an admin's import for a counsellor finishes by itself after a lost request and a lost reply", async ({ page, signIn, apiAs }) => {
+test("an admin's import of a Polish file is spelt as they choose, and finishes by itself after a lost request and a lost reply", async ({
+  page,
+  signIn,
+  apiAs,
+}) => {
   const newcomer = await apiAs('newcomer');
   await signIn('admin', 'imports');
   await chooseFile(page, 'pair.csv', PAIR);
@@ -79,6 +84,11 @@ test("an admin's import for a counsellor finishes by itself after a lost request
   await button(page, 'Add a counsellor').click();
   await page.getByRole('radio', { name: newcomer.user.full_name }).click();
   await expect(containing(page, 'Phones from United Kingdom')).toBeVisible();
+  await expect(shown(page, 'Say whether the names are spelt right.')).toBeVisible();
+  await page.getByRole('radio', { name: 'No, try another language' }).click();
+  await page.getByRole('radio', { name: 'Central European' }).click();
+  await expect(page.getByTestId('sample-row').last()).toContainText('Łukasz Pair');
+  await page.getByRole('radio', { name: 'Yes, they are right' }).click();
 
   let sent = 0;
   await page.route('**/imports/*/commit', async (route) => {
@@ -87,7 +97,8 @@ test("an admin's import for a counsellor finishes by itself after a lost request
   });
   await button(page, 'Import 2 leads').click();
   await expect(counts(page)).toContainText('2Imported', { timeout: 30_000 });
-  expect((await newcomer.all('/leads?sort=name')).map(({ phone }) => phone)).toEqual(['+447700900603', '+447700900604']);
+  const stored = (await newcomer.all('/leads?sort=name')).map(({ first_name, phone }) => `${first_name} ${phone}`);
+  expect(stored).toEqual(['Asha +447700900603', 'Łukasz +447700900604']);
 });
 
 test('the list is exported as it is filtered', async ({ page, signIn, apiAs }) => {

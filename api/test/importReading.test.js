@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import iconv from 'iconv-lite';
-import { LIMITS } from '#rules';
+import { CODE_PAGES, LIMITS } from '#rules';
 import { previewSheet, sheetForm, workbookOf } from './support/sheets.js';
 import { assertRefused, sampleSuite } from './support/suite.js';
 
@@ -62,6 +62,26 @@ test('accents survive in a file of one row, and as the only ones at the end of a
       const read = await preview(iconv.encode(`Name,Phone,Comment\n${before}${name},9876500215,\n`, encoding));
       assert.equal(column(read, 'first_name').at(-1), name, encoding);
     }
+  }
+});
+
+test('a file in a code page shows how its letters were read, and is read anew in the one that the person names', async () => {
+  const NAMES = {
+    ...{ cp1252: 'Søren', cp1250: 'Łukasz', cp1254: 'Ayşe', cp1257: 'Jānis', cp1258: 'Đăng', cp1251: 'Иван', cp1253: 'Μαρία', cp1255: 'דוד' },
+    ...{ cp1256: 'محمد', cp874: 'สมชาย', gb18030: '王伟', big5hkscs: '陳大文', cp932: 'ソウタ', cp949: '민준', macroman: 'José' },
+  };
+  for (const code_page of CODE_PAGES) {
+    const name = NAMES[code_page];
+    const guessed = await preview(iconv.encode(`Name,Phone\nRavi,9876500204\n${name},9876500215\n`, code_page));
+    assert.equal(guessed.letters.examples.length, 1, code_page);
+    const chosen = await as.counsellor.must.patch(`/imports/${guessed.id}`, { code_page });
+    assert.deepEqual([chosen.letters, column(chosen, 'first_name')], [{ code_page, examples: [name] }, ['Ravi', name]]);
+  }
+});
+
+test('a file that leaves no doubt about its letters asks nothing', async () => {
+  for (const content of ['Name,Phone\nRavi,9876500204\n', lines(TABLE), iconv.encode(lines(TABLE), 'utf-16'), await workbookOf({ Leads: TABLE })]) {
+    assert.equal((await preview(content)).letters, null);
   }
 });
 

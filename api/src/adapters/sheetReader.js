@@ -7,8 +7,8 @@ import { invalid, Refusal } from '../refusal.js';
 import { checkWorkbookSize, MOST_FILLED_ROWS, tooManyColumns, tooManyRows } from './sheetLimits.js';
 import { unguardFormula } from './sheetWriter.js';
 
-// Given more one-byte code pages to choose from, the detector misreads Western names in short files.
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'gb18030'];
+// Offered the other code pages too, the detector misreads Western and Chinese names in short files.
+const GUESSED = 'utf-8 utf-8-sig utf-16 utf-16-le utf-16-be cp1252 cp1251 cp1253 cp1255 cp1256 gb18030'.split(' ');
 const DELIMITERS = [',', ';', '\t', '|'];
 // Excel may write empty cells up to its last column.
 const WIDEST_SPREADSHEET = 16384;
@@ -18,8 +18,8 @@ const SEPARATOR_LINE = /^"?sep=."?\n/i;
 
 const unsupported = (what) => new Refusal('unsupported_type', `${what} Save it as CSV or XLSX and try again.`);
 
-function readText(bytes, rateTop) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+function readText(bytes, { codePage, rateTop }) {
+  const encoding = codePage ?? chardet.detect(bytes, { includeEncodings: GUESSED, maxBytes: bytes.length, compatNames: false }).encoding;
   const decoded = encoding && iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
   if (decoded === null || decoded.includes('\0'))
     throw unsupported('This file is not a spreadsheet, or its text is in an encoding that cannot be read.');
@@ -41,7 +41,7 @@ function readText(bytes, rateTop) {
     if (cells.some((cell) => cell.trim()) && rows.push({ row, cells: cells.map(unguardFormula) }) > MOST_FILLED_ROWS) throw tooManyRows();
   }
   Papa.parse(text, { delimiter, newline: '\n', step });
-  return [{ rows }];
+  return [{ rows, encoding }];
 }
 
 // A workbook's dates have no zone, so only the day is kept.
@@ -61,12 +61,13 @@ async function readXlsx(bytes) {
 
 /**
  * Each sheet of a CSV, TSV or XLSX file, with its filled rows as { row, cells }, numbered as a spreadsheet shows them. The type is judged by content.
+ * A text file also has the `encoding` that it was read in: `codePage`, or else a guess.
  * `rateTop` is given a text file's first rows as each delimiter splits them, and the highest rating wins.
  */
-export async function readSheets(bytes, rateTop) {
+export async function readSheets(bytes, textOptions) {
   const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
   if (ext === 'xlsx' || ext === 'zip') return readXlsx(bytes);
   if (ext === 'cfb') throw unsupported('This is an old XLS workbook, or one with a password.');
   if (['pdf', 'jpg', 'png', 'ods', 'docx', 'xml'].includes(ext)) throw unsupported(`This is a ${ext.toUpperCase()} file.`);
-  return readText(bytes, rateTop);
+  return readText(bytes, textOptions);
 }

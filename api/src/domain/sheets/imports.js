@@ -65,8 +65,11 @@ async function previewOf(user, { file, choices }) {
       });
     }
   }
-  const { sheet, columns, mapping, country, problems, problemsCsv } = plan;
-  return { preview: { status: 'preview', ...choices, sheet, columns, mapping, country, counts, sample, duplicate_rows, problems }, problemsCsv };
+  const { sheet, letters, columns, mapping, country, problems, problemsCsv } = plan;
+  return {
+    preview: { status: 'preview', ...choices, sheet, letters, columns, mapping, country, counts, sample, duplicate_rows, problems },
+    problemsCsv,
+  };
 }
 
 export async function startImport(user, { id, name, ...choices }, file) {

@@ -32,8 +32,8 @@ let latest = null;
 const forgetting = setTimeout(() => (latest = null), PLAN_KEPT_MS).unref();
 
 /** Reads a file under the given choices: its columns, its good rows in batches, and its bad rows. */
-export async function planImport(bytes, { country, source, mapping, date_orders, keep_unmatched }) {
-  const choices = { country, source, mapping, date_orders, keep_unmatched };
+export async function planImport(bytes, { country, source, code_page, mapping, date_orders, keep_unmatched }) {
+  const choices = { country, source, code_page, mapping, date_orders, keep_unmatched };
   const key = JSON.stringify([createHash('sha256').update(bytes).digest('hex'), localDate(clock.now(), 'UTC'), choices]);
   if (latest?.key === key) return latest.plan;
   latest = null;

@@ -1,5 +1,5 @@
 import { move, transferableSymbol, valueSymbol } from 'piscina';
-import { DATE_ORDERS, localDate } from '#rules';
+import { CODE_PAGES, DATE_ORDERS, localDate } from '#rules';
 import { csvText } from '../../adapters/sheetWriter.js';
 import { invalid, Refusal } from '../../refusal.js';
 import { matchColumns } from './columns.js';
@@ -9,6 +9,21 @@ import { readTable, shorten } from './table.js';
 
 const BATCH_ROWS = 1000;
 const PROBLEMS_SHOWN = 20;
+const SPELLINGS_SHOWN = 6;
+
+/** Only a person can tell that a code page is the right one. Each of the `examples` has a letter that those before it lack. */
+function describeLetters(encoding, body) {
+  if (!CODE_PAGES.includes(encoding)) return null;
+  const [examples, seen] = [[], new Set()];
+  for (const cell of body.flatMap(({ cells }) => cells)) {
+    const letter = cell.match(/\P{ASCII}/gu)?.find((found) => found.trim() && !seen.has(found));
+    if (!letter) continue;
+    const example = shorten(cell.slice(Math.max(0, cell.indexOf(letter) - 40)).toWellFormed());
+    for (const shown of example) seen.add(shown);
+    if (examples.push(example) === SPELLINGS_SHOWN) break;
+  }
+  return examples.length ? { code_page: encoding, examples } : null;
+}
 
 /** A date column takes one order. `readings` shows an example both ways, and unless the values have `settled` it, `order` is null until the person chooses. */
 function describeDates(values, chosenOrder, today) {
@@ -19,7 +34,8 @@ function describeDates(values, chosenOrder, today) {
 }
 
 async function plan({ bytes, choices, now }) {
-  const { sheet, headers, body } = await readTable(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  const { sheet, encoding, headers, body } = await readTable(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), choices.code_page);
+  const letters = describeLetters(encoding, body);
   const mapping = choices.mapping ?? matchColumns(headers);
   if (mapping.length !== headers.length) throw invalid({ mapping: `Name a field, or null, for each of the ${headers.length} columns.` });
 
@@ -45,7 +61,7 @@ async function plan({ bytes, choices, now }) {
     batches.push(new TextEncoder().encode(JSON.stringify(good)));
   }
   return {
-    ...{ sheet, columns, mapping, batches, invalid: problems.length },
+    ...{ sheet, letters, columns, mapping, batches, invalid: problems.length },
     problems: problems.slice(0, PROBLEMS_SHOWN).map(({ row, problem }) => ({ row, problem })),
     problemsCsv: problems.length
       ? csvText([['Row', 'Problem', ...headers], ...problems.map(({ row, problem, cells }) => [row, problem, ...cells])])

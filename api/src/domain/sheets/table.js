@@ -61,10 +61,10 @@ function withoutBlankColumns(titles, rows) {
 }
 
 /** A file's `headers` and the `body` under them. Of several sheets it takes the one whose header names the most fields. */
-export async function readTable(bytes) {
-  const sheets = (bytes.length ? await readSheets(bytes, rateTop) : []).filter(({ rows }) => rows.length);
+export async function readTable(bytes, codePage) {
+  const sheets = (bytes.length ? await readSheets(bytes, { codePage, rateTop }) : []).filter(({ rows }) => rows.length);
   if (!sheets.length) throw invalid({ file: 'This file is empty.' });
-  const [{ name, rows, header }] = sheets
+  const [{ name, rows, encoding, header }] = sheets
     .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows.map(({ cells }) => cells)) }))
     .sort((a, b) => b.header.matched - a.header.matched);
   const titles = rows[header.index].cells;
@@ -74,5 +74,5 @@ export async function readTable(bytes) {
   const body = withoutRepeatedHeaders(titles, rows.slice(header.index + 1));
   if (!body.length) throw invalid({ file: 'This file has a header but no rows under it.' });
   if (body.length > LIMITS.importRows) throw tooManyRows();
-  return { sheet: sheets.length > 1 ? name : null, ...withoutBlankColumns(titles, body) };
+  return { sheet: sheets.length > 1 ? name : null, encoding, ...withoutBlankColumns(titles, body) };
 }

@@ -13,6 +13,7 @@ import { DateOrders, undecidedColumns } from './DateOrders';
 import { ImportOptions } from './ImportOptions';
 import { OwnersChoice } from './OwnersChoice';
 import { SampleRows } from './SampleRows';
+import { Spelling } from './Spelling';
 import { useCommit } from './useCommit';
 import { usePreview } from './usePreview';
 import { Working } from './Working';
@@ -44,6 +45,7 @@ export function ImportPreview({ first, onImported, onClose }) {
   const { preview, choices, change, stale, error } = usePreview(first);
   const commit = useCommit(first.id, onImported);
   const [part, setPart] = useState('preview');
+  const [isSpeltRight, setSpeltRight] = useState(false);
 
   usePreventRemove(!commit.running, async () => {
     const question = { title: t('leave.title'), message: t('leave.message'), confirmLabel: t('common:discard'), danger: true };
@@ -57,6 +59,7 @@ export function ImportPreview({ first, onImported, onClose }) {
   const failure = error ?? commit.error;
   const obstacle = [
     [isAdmin && !choices.owner_ids?.length, 'owners'],
+    [Boolean(preview.letters) && !isSpeltRight, 'spelling'],
     [undecidedColumns(preview).length > 0, 'dates'],
     [count === 0, 'nothing'],
   ].find(([applies]) => applies)?.[1];
@@ -104,6 +107,7 @@ export function ImportPreview({ first, onImported, onClose }) {
               />
             )}
             {isAdmin && <OwnersChoice value={choices.owner_ids ?? []} onChange={(owner_ids) => change({ owner_ids })} />}
+            {preview.letters && <Spelling {...shared} isRight={isSpeltRight} onAnswer={setSpeltRight} />}
             <DateOrders {...shared} />
             <ImportOptions {...shared} />
             {counts.invalid > 0 && <BadRows id={first.id} count={counts.invalid} problems={preview.problems} />}
