@@ -42,6 +42,34 @@ test('a permission that was taken away holds for a socket that is already open',
   assert.deepEqual(heard, [['lead:changed', { lead_id: own.id }]]);
 });
 
+test('an institution hears of each edit to its case, by the application alone, and of nothing private', async (t) => {
+  const lead = await addLead(as.counsellor);
+  const { id } = await addApplication(as.counsellor, lead);
+  const [shared, kept] = [await addNote(as.counsellor, lead, { application_id: id }), await addNote(as.counsellor, lead)];
+  const [institution, ...blind] = await Promise.all([as.institution, as.institution2, as.colleague].map((client) => listen(t, client)));
+  const agency = as.counsellor.must;
+  const heardOf = async (write) => (await Promise.all([write, once(institution.socket, 'application:changed')]))[0];
+
+  await agency.patch(`/notes/${kept.id}`, { body: 'Still private' });
+  const requirement = await heardOf(agency.post(`/applications/${id}/requirements`, { title: 'Deposit' }));
+  await heardOf(agency.patch(`/requirements/${requirement.id}`, { title: 'Full deposit' }));
+  await heardOf(agency.delete(`/requirements/${requirement.id}`));
+  await heardOf(agency.patch(`/notes/${shared.id}`, { body: 'Corrected' }));
+  await heardOf(agency.delete(`/notes/${shared.id}`));
+  await heardOf(agency.patch(`/applications/${id}`, { programme: 'MSc Geology' }));
+  await heardOf(agency.delete(`/applications/${id}`));
+
+  const changes = institution.heard.filter(([name]) => name !== 'notification:new');
+  assert.deepEqual(changes, Array(7).fill(['application:changed', { application_id: id }]));
+  for (const { heard } of blind) assert.deepEqual(heard, []);
+});
+
+test('a change to an account is told to that account alone', async (t) => {
+  const [changed, other] = await Promise.all([as.newcomer, as.colleague].map((client) => listen(t, client)));
+  await Promise.all([once(changed.socket, 'account:changed'), as.admin.must.patch(`/accounts/${as.newcomer.id}`, { permissions: ['export_leads'] })]);
+  assert.deepEqual([changed.heard, other.heard], [[['account:changed', { id: as.newcomer.id }]], []]);
+});
+
 test('signing out closes the socket', async (t) => {
   const phone = await as.workspace.signIn('colleague');
   const { socket } = await listen(t, phone);

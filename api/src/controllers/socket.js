@@ -2,7 +2,7 @@ import { Server } from 'socket.io';
 import { liveHints } from '../adapters/live.js';
 import { joinOtherProcesses } from '../adapters/otherProcesses.js';
 import { authenticate, usersBySession } from '../domain/access/sessions.js';
-import { covers, leadScope } from '../domain/visibility.js';
+import { covers, institutionScope, leadScope } from '../domain/visibility.js';
 import { logFailure } from '../log.js';
 import { Refusal } from '../refusal.js';
 
@@ -10,7 +10,8 @@ const RECHECK_MS = 5000;
 
 const userRoom = (id) => `user ${id}`;
 const scopeRoom = (scope) => `leads ${JSON.stringify(scope)}`;
-const roomsOf = (user) => [userRoom(user.id), scopeRoom(leadScope(user))];
+const caseRoom = (scope) => `cases ${JSON.stringify(scope)}`;
+const roomsOf = (user) => [userRoom(user.id), scopeRoom(leadScope(user)), caseRoom(institutionScope(user))];
 
 function joinRooms(socket, user) {
   for (const room of socket.rooms) if (room !== socket.id) socket.leave(room);
@@ -25,8 +26,21 @@ const DELIVERIES = {
       for (const lead of leads) if (covers(leadScope(user), lead)) socket.emit('lead:changed', { lead_id: lead.id });
     },
   },
+  // An institution is never told which lead a case belongs to.
+  application: {
+    rooms: ({ org_id }) => [caseRoom({ org_id })],
+    deliver(socket, user, { id, org_id }) {
+      if (covers(institutionScope(user), { org_id })) socket.emit('application:changed', { application_id: id });
+    },
+  },
   notification: { rooms: ({ user_id }) => [userRoom(user_id)], deliver: (socket, _user, { id }) => socket.emit('notification:new', { id }) },
-  account: { rooms: ({ user_id }) => [userRoom(user_id)], deliver: joinRooms },
+  account: {
+    rooms: ({ user_id }) => [userRoom(user_id)],
+    deliver(socket, user) {
+      joinRooms(socket, user);
+      socket.emit('account:changed', { id: user.id });
+    },
+  },
 };
 
 /** Reads each socket's session and account again, and closes those that no longer hold. */

@@ -37,6 +37,15 @@ test("a changed lead refreshes its file and the lists, but not another student's
   expect(fetchCounts(reads)).toEqual([2, 2, 1, 1]);
 });
 
+test('a changed case refreshes its screen, and a changed account the user', async () => {
+  const application = show(`/applications/${ASHA}`);
+  await jest.advanceTimersByTimeAsync(100);
+  push.emit({ type: 'application', application_id: ASHA });
+  push.emit({ type: 'account' });
+  await jest.advanceTimersByTimeAsync(100);
+  expect(fetchCounts([application, recheckUser])).toEqual([2, 1]);
+});
+
 test('a file opened by a merged-away id follows its survivor', async () => {
   const file = show(`/leads/${BRUNO}`, null, async () => ({ data: { id: ASHA } }));
   await jest.advanceTimersByTimeAsync(100);

@@ -55,6 +55,15 @@ test('with no socket it polls, tells only what is new, and does not repeat it on
   await eventually(() => expect(ofType('notification').map((message) => message.id)).toEqual([id, next.id]));
 });
 
+test('a changed permission reaches the open app through the socket', async () => {
+  const admin = await phone.server.clientFor('admin', 'admin');
+  await listen();
+  await eventually(() => expect(phone.link.log.map(({ path }) => path)).toContain('/me'));
+  await admin.patch(`/accounts/${api.user.id}`, { permissions: ['import_leads'] });
+  await eventually(() => expect(phone.services.session.get().user.permissions).toEqual(['import_leads']));
+  expect(ofType('account')).toHaveLength(1);
+});
+
 test('a session ended on the server closes the socket and signs the app out', async () => {
   await listen();
   await eventually(() => expect(ofType('gap')).not.toEqual([]));

@@ -10,7 +10,7 @@ import { conflict, editedFields } from '../edits.js';
 import { lockLead, removeFromFile } from '../leads/find.js';
 import { refreshLeads } from '../leads/scoring.js';
 import { readApplication } from './applicationList.js';
-import { findCase, lockCase, notifyCase } from './cases.js';
+import { findCase, lockCase, notifyCase, refreshCase } from './cases.js';
 import { STAGE_EVENTS } from './views.js';
 
 export function createApplication(user, { id, lead_id, stage, ...fields }) {
@@ -29,14 +29,15 @@ export function createApplication(user, { id, lead_id, stage, ...fields }) {
 }
 
 export async function editApplication(user, id, edit) {
-  const { application, lead } = await lockCase(user, id);
-  await application.update({ ...editedFields(application, edit), updated_at: clock.now() });
-  await refreshLeads([lead.id]);
+  const found = await lockCase(user, id);
+  await found.application.update({ ...editedFields(found.application, edit), updated_at: clock.now() });
+  await refreshCase(found);
   return readApplication(user, id);
 }
 
 export async function deleteApplication(user, id) {
-  const { application, lead } = await lockCase(user, id);
+  const found = await lockCase(user, id);
+  const { application, lead } = found;
   if (!wasNeverSubmitted(await StageEvent.findAll({ where: { application_id: id } }))) {
     throw notAllowed('Only a draft that was never submitted can be deleted. Withdraw this application instead.');
   }
@@ -45,7 +46,7 @@ export async function deleteApplication(user, id) {
   }
   await removeFromFile(application, { institution_id: application.institution_id });
   await auditLead(user, 'application_deleted', lead, { application_id: id });
-  await refreshLeads([lead.id]);
+  await refreshCase(found);
 }
 
 async function changeStage(user, applicationId, { id, from_stage, to_stage, note }) {

@@ -1,7 +1,9 @@
+import { hintAfterCommit } from '../../adapters/live.js';
 import { rows, sql } from '../../db/query.js';
 import { Application, Institution, RemovedRecord } from '../../models/index.js';
 import { notAvailable, removed } from '../../refusal.js';
 import { findLead, refuseMissing, resolveLead } from '../leads/find.js';
+import { refreshLeads } from '../leads/scoring.js';
 import { notify } from '../notifications.js';
 import { covers, institutionScope } from '../visibility.js';
 
@@ -29,6 +31,12 @@ export async function findCase(user, id, { lock = false } = {}) {
 }
 
 export const lockCase = (user, id) => findCase(user, id, { lock: true });
+
+/** Ends a write that brings no notification: `refreshLeads`, and for a case a hint to the institution's open apps. */
+export async function refreshCase({ application, lead, institution }) {
+  await refreshLeads([lead.id]);
+  if (institution?.org_id) hintAfterCommit({ type: 'application', id: application.id, org_id: institution.org_id });
+}
 
 /** Tells the counsellor and the institution's users. `title` is a function of the student's name. */
 export async function notifyCase(actor, { application, lead, institution }, kind, title) {

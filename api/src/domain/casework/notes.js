@@ -7,7 +7,7 @@ import { createOnce } from '../createOnce.js';
 import { editedFields } from '../edits.js';
 import { findInFile, findLead, removeFromFile } from '../leads/find.js';
 import { refreshLeads } from '../leads/scoring.js';
-import { findCase, notifyCase } from './cases.js';
+import { findCase, notifyCase, refreshCase } from './cases.js';
 import { NOTE_ORDER, NOTES } from './views.js';
 
 const shownTo = (user) => (note) => (user.role === 'institution' ? { ...note, lead_id: null } : note);
@@ -36,9 +36,9 @@ async function findNote(user, id, options) {
 }
 
 async function lockOwnNote(user, id) {
-  const found = await findNote(user, id, { lock: true });
-  if (found.record.author_id !== user.id) throw forbidden('Only its author can change a note.');
-  return found;
+  const { lead, record } = await findNote(user, id, { lock: true });
+  if (record.author_id !== user.id) throw forbidden('Only its author can change a note.');
+  return { record, place: record.application_id ? await findCase(user, record.application_id) : { lead } };
 }
 
 export async function listNotes(user, { limit, cursor, ...place }) {
@@ -64,15 +64,15 @@ export function createNote(user, { id, body, ...place }) {
 }
 
 export async function editNote(user, id, edit) {
-  const { lead, record } = await lockOwnNote(user, id);
+  const { record, place } = await lockOwnNote(user, id);
   const changes = editedFields(shownTo(user)(record.get()), edit);
   if (changes.body) await record.update({ ...changes, edited_at: clock.now() });
-  await refreshLeads([lead.id]);
+  await refreshCase(place);
   return view(user, id);
 }
 
 export async function deleteNote(user, id) {
-  const { lead, record } = await lockOwnNote(user, id);
+  const { record, place } = await lockOwnNote(user, id);
   await removeFromFile(record);
-  await refreshLeads([lead.id]);
+  await refreshCase(place);
 }

@@ -4,16 +4,15 @@ import { Requirement } from '../../models/index.js';
 import { createOnce } from '../createOnce.js';
 import { editedFields } from '../edits.js';
 import { refuseMissing, removeFromFile } from '../leads/find.js';
-import { refreshLeads } from '../leads/scoring.js';
-import { findCase, lockCase } from './cases.js';
+import { findCase, lockCase, refreshCase } from './cases.js';
 import { REQUIREMENTS } from './views.js';
 
 const ORDER = ordering('asc', ['r.seq', 'integer']);
 
 async function findRequirement(user, id, options) {
   const read = async () => (await Requirement.findByPk(id)) ?? refuseMissing(user, id);
-  const { lead } = await findCase(user, (await read()).application_id, options);
-  return { lead, requirement: await read() };
+  const found = await findCase(user, (await read()).application_id, options);
+  return { ...found, requirement: await read() };
 }
 
 const view = (id) => firstRow(sql`${REQUIREMENTS} where r.id = ${id}`);
@@ -26,9 +25,9 @@ export async function listRequirements(user, applicationId, paging) {
 export function createRequirement(user, applicationId, { id, ...fields }) {
   return createOnce(user, 'requirement', id, {
     async create(id) {
-      const { lead } = await lockCase(user, applicationId);
+      const found = await lockCase(user, applicationId);
       await Requirement.create({ ...fields, id, application_id: applicationId });
-      await refreshLeads([lead.id]);
+      await refreshCase(found);
       return view(id);
     },
     read: (id) => findRequirement(user, id).then(() => view(id)),
@@ -36,14 +35,14 @@ export function createRequirement(user, applicationId, { id, ...fields }) {
 }
 
 export async function editRequirement(user, id, edit) {
-  const { lead, requirement } = await findRequirement(user, id, { lock: true });
+  const { requirement, ...found } = await findRequirement(user, id, { lock: true });
   await requirement.update(editedFields(requirement, edit));
-  await refreshLeads([lead.id]);
+  await refreshCase(found);
   return view(id);
 }
 
 export async function deleteRequirement(user, id) {
-  const { lead, requirement } = await findRequirement(user, id, { lock: true });
-  await removeFromFile(requirement, { lead_id: lead.id });
-  await refreshLeads([lead.id]);
+  const { requirement, ...found } = await findRequirement(user, id, { lock: true });
+  await removeFromFile(requirement, { lead_id: found.lead.id });
+  await refreshCase(found);
 }

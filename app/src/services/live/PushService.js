@@ -8,7 +8,8 @@ const LONGEST_RECONNECT_WAIT_MS = 30_000;
 
 /**
  * Delivers the server's news over a socket, and by polling while the socket is down. A message is one of:
- * `{ type: 'notification', id }`, `{ type: 'lead', lead_id }`, and `{ type: 'gap' }` when any news may have been missed.
+ * `{ type: 'notification', id }`, `{ type: 'lead', lead_id }`, `{ type: 'application', application_id }`,
+ * `{ type: 'account' }` when the account may have changed, and `{ type: 'gap' }` when any news may have been missed.
  */
 export function createPushService({ token, request }) {
   const handlers = new Set();
@@ -47,6 +48,8 @@ export function createPushService({ token, request }) {
 
     socket.on('notification:new', deliverNotification);
     socket.on('lead:changed', ({ lead_id }) => emit({ type: 'lead', lead_id }));
+    socket.on('application:changed', ({ application_id }) => emit({ type: 'application', application_id }));
+    socket.on('account:changed', () => emit({ type: 'account' }));
     socket.on('connect_error', reconnects.schedule);
     socket.on('connect', () => {
       reconnects.reset();

@@ -39,6 +39,7 @@ export function createLiveUpdates({ push, sync, outbox, recheckUser, keepsCaselo
 
   function onMessage({ type, lead_id }) {
     if (type === 'gap') return catchUp();
+    if (type === 'account') return recheckUser();
     changedLeads.add(lead_id);
     refreshes.request();
     syncs.request();
