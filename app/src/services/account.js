@@ -6,6 +6,7 @@ import { createLiveUpdates } from './live/liveUpdates';
 import { createPushService } from './live/PushService';
 import { online } from './network';
 import { changesSince } from './outbox/changes';
+import { isCreateOf } from './outbox/kinds';
 import { openOutbox } from './outbox/outbox';
 import { createSavedReads } from './queries';
 import { openRecentItems } from './recentItems';
@@ -50,10 +51,21 @@ export async function openAccount({ token, user, savedData }, { currentUser, rec
     isKept: () => !closed && keepsCaseload(),
     ownsTask: (task) => task.assignee_id === user.id,
     sentSince: (asOf) => changesSince(asOf, outbox.sent.get()),
-    onDropped: (ids) => savedReads.forget((text) => ids.some((id) => text.includes(id))),
+    onDropped(leads) {
+      recent.hide(leads.flatMap(({ id, record_ids }) => [id, ...record_ids]));
+      return savedReads.forget((text) => leads.some(({ id }) => text.includes(id)));
+    },
   });
+  const syncCaseload = createSync({ caseload, request: send, keepsCaseload });
+  const isOnDevice = (id) => caseload.holds(id) || outbox.items.get().some((item) => isCreateOf(item, id));
+
+  async function sync() {
+    await syncCaseload();
+    if (keepsCaseload()) await recent.review(isOnDevice, send);
+  }
+
   const push = createPushService({ token, request: send });
-  const live = createLiveUpdates({ push, outbox, recheckUser, keepsCaseload, sync: createSync({ caseload, request: send, keepsCaseload }) });
+  const live = createLiveUpdates({ push, outbox, recheckUser, keepsCaseload, sync });
 
   return {
     authorised,

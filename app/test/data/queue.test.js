@@ -19,6 +19,13 @@ const notesOnServer = async ({ id } = lead) => (await api.all(`/notes?lead_id=${
 const isWrite = ({ method }) => method !== 'GET';
 const firstWrites = (count, fate) => (request) => (isWrite(request) && count-- > 0 ? fate : undefined);
 
+async function noteFromDraft(body) {
+  const { drafts } = phone.account;
+  const draft = { drop: () => drafts.drop('note'), restore: () => drafts.keep('note', { body }) };
+  await draft.restore();
+  return phone.writes.createNote({ lead_id: lead.id, body }, draft);
+}
+
 describe('saving', () => {
   test('a write is on disk, marked pending, by the time it resolves', async () => {
     phone.goOffline();
@@ -51,14 +58,25 @@ describe('saving', () => {
     expect(await phone.writes.createLead({ first_name: 'Asha', phone: '098765 43210' })).toMatchObject({ phone: '+919876543210', status: 'new' });
   });
 
-  test('a prompt refusal goes back to the form and leaves nothing queued', async () => {
+  test('a prompt refusal goes back to the form and its draft, and leaves nothing queued', async () => {
     await api.delete(`/leads/${lead.id}`);
     // The form's wait never runs out here, however slow the machine.
     const setTimer = setTimeout;
     const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation((action, ms) => setTimer(action, ms === VERDICT_WAIT_MS ? 40_000 : ms));
-    await expect(note('Too late')).rejects.toMatchObject({ status: 410, code: 'removed' });
+    await expect(noteFromDraft('Too late')).rejects.toMatchObject({ status: 410, code: 'removed' });
     timers.mockRestore();
-    expect(phone.queue).toEqual([]);
+    await phone.restart();
+    expect([phone.queue, phone.account.drafts.get('note').body]).toEqual([[], 'Too late']);
+  });
+
+  test('an app that ends while the form waits for the server has the write queued, and no draft of it', async () => {
+    const requested = new Promise((resolve) => {
+      phone.link.fate = (request) => (isWrite(request) ? (resolve(), 'hang') : undefined);
+    });
+    noteFromDraft('Only once');
+    await requested;
+    await phone.restart();
+    expect([phone.queue.length, phone.account.drafts.get('note')]).toEqual([1, undefined]);
   });
 
   test('a link that never answers does not hold the form', async () => {
@@ -95,6 +113,25 @@ describe('replaying', () => {
     phone.goOnline(firstWrites(1, mishap));
     await eventually(() => expect(phone.queue).toEqual([]));
     expect(await notesOnServer()).toEqual(['First', 'Second']);
+  });
+
+  test.each(['serverError', 'proxyNotFound'])('an item that always meets %s holds up only its own student, and loses nothing', async (mishap) => {
+    const other = await api.post('/leads', someLead());
+    const [institution] = await api.get('/institutions');
+    const application = await api.post('/applications', { lead_id: lead.id, institution_id: institution.id });
+    await eventually(() => expect(phone.account.caseload.holds(application.id)).toBe(true));
+    phone.goOffline();
+    await note('Stuck');
+    await phone.writes.createNote({ application_id: application.id, body: 'On her case' });
+    await note('Unrelated', other);
+    await note('Behind it');
+
+    phone.goOnline(({ body }) => (body?.body === 'Stuck' ? mishap : undefined));
+    await phone.drain(3);
+    expect([await notesOnServer(), await notesOnServer(other)]).toEqual([[], ['Unrelated']]);
+    phone.goOnline();
+    await eventually(() => expect(phone.queue).toEqual([]));
+    expect(await notesOnServer()).toEqual(['Stuck', 'On her case', 'Behind it']);
   });
 
   test('a new lead with a note and a task survives a restart and arrives whole', async () => {

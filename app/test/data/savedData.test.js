@@ -156,3 +156,48 @@ test('recent items keep the last 20, newest first and once each, across a restar
   expect(items).toHaveLength(19);
   expect(items.slice(0, 3).map(({ record_id }) => record_id)).toEqual(['id10', 'id23', 'id22']);
 });
+
+describe('recent items', () => {
+  const titles = () => phone.account.recent.items.get().map(({ title }) => title);
+  const open = (record_type, { id }, title) => phone.account.recent.open({ record_type, record_id: id, title });
+
+  async function handOver({ id }) {
+    const { user } = await phone.server.clientFor('colleague');
+    await admin.post('/leads/reassign', { lead_ids: [id], owner_id: user.id });
+  }
+
+  test('a student who is handed over goes with her saved file, and so does her task, even if the signal then fails', async () => {
+    const lead = await api.post('/leads', someLead());
+    const task = await api.post('/tasks', { lead_id: lead.id, title: 'Call', due_at: inHours(2) });
+    await signInAndSync();
+    open('lead', lead, 'Handed over');
+    open('task', task, 'Her task');
+    phone.link.fate = ({ path }) => (path === '/sync/manifest' ? undefined : 'serverError');
+    await handOver(lead);
+    await phone.restart();
+    await eventually(() => expect(diskText()).not.toContain(`file:${lead.id}`));
+    await eventually(() => expect(titles()).toEqual([]));
+
+    phone.goOnline();
+    await phone.restart();
+    await eventually(() => expect(diskText()).not.toMatch(/Handed over|Her task/));
+  });
+
+  test('a lost, a deleted and an unsent lead stay, until the lost one is handed over', async () => {
+    const [lost, deleted] = [await api.post('/leads', someLead()), await api.post('/leads', someLead())];
+    await signInAndSync();
+    phone.goOffline();
+    open('lead', lost, 'Lost');
+    open('lead', deleted, 'Deleted');
+    open('lead', await phone.writes.createLead(someLead()), 'Unsent');
+    await api.post(`/leads/${lost.id}/status`, { status: 'lost' });
+    await api.delete(`/leads/${deleted.id}`);
+    phone.goOnline(({ method }) => (method === 'POST' ? 'rateLimit' : undefined));
+    await phone.restart();
+    await eventually(() => expect([phone.saved.leads.has(lost.id), titles()]).toEqual([false, ['Unsent', 'Deleted', 'Lost']]));
+
+    await handOver(lost);
+    await phone.restart();
+    await eventually(() => expect(titles()).toEqual(['Unsent', 'Deleted']));
+  });
+});

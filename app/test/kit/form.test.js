@@ -1,7 +1,7 @@
 import { leadSchema, NEEDS_CONTACT } from '@admissions/rules';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Button, FormScreen, FormSheet, MultilineField, PhoneField, TextField } from '../../src/components';
+import { Button, DraftsContext, FormScreen, FormSheet, MultilineField, PhoneField, TextField } from '../../src/components';
 import { renderScreen } from '../support/renderScreen';
 
 const refusal = (details) => Object.assign(new Error(details.message), details);
@@ -154,4 +154,26 @@ describe('leaving', () => {
     await press('Open');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
+});
+
+test('a draft that a save has dropped is stored again if that save then fails', async () => {
+  const stored = new Map();
+  const drafts = { get: (key) => stored.get(key), keep: (key, draft) => stored.set(key, draft), drop: (key) => stored.delete(key) };
+  const sizes = [];
+  async function onSubmit(_input, { draft }) {
+    sizes.push(stored.size);
+    draft.drop();
+    sizes.push(stored.size);
+    throw refusal({ message: 'Refused.' });
+  }
+  await renderScreen(() => (
+    <DraftsContext value={drafts}>
+      <LeadForm keepsDraft onSubmit={onSubmit} />
+    </DraftsContext>
+  ));
+  await type('First name', 'Priya');
+  await type('Phone', '98765 43210');
+  await press('Save');
+  expect(sizes).toEqual([1, 0]);
+  expect([...stored.values()]).toMatchObject([{ values: { first_name: 'Priya' } }]);
 });

@@ -1,6 +1,6 @@
 import { fieldErrors } from '@admissions/rules';
 import { getIn, useFormik } from 'formik';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { sentenceFor } from '../../locales/words';
 import { useDraft } from './useDraft';
@@ -19,9 +19,9 @@ const topOf = (view, within) =>
 /**
  * The state of one form. Errors appear at the first save and then follow the typing.
  * `toInput` turns the values into what `schema` checks and `onSubmit` gets; `validate` adds errors of its own.
- * `onSubmit(input, {intent, values, resumedFrom})` writes and may throw; `onSaved(result, {intent, values, reset})` follows a success.
+ * `onSubmit(input, {intent, values, resumedFrom, draft})` writes and may throw; `onSaved(result, {intent, values, reset})` follows a success.
  * With `draft` ({key}), what is typed is stored until it is saved or discarded, and the form opens with it again.
- * `resumedFrom` then holds the values that the interrupted form had started from.
+ * `resumedFrom` then holds the values that the interrupted form had started from. A queued write takes `draft` ({drop, restore}).
  */
 export function useForm({ initialValues, schema, toInput = same, validate, onSubmit, onSaved, draft: draftPlace }) {
   const draft = useDraft(draftPlace);
@@ -38,8 +38,11 @@ export function useForm({ initialValues, schema, toInput = same, validate, onSub
   const scrollRef = useRef(null);
 
   const dirty = formik.dirty || Boolean(resumed);
-  const storeDraft = useEffectEvent(() => (dirty ? draft.keep({ values, from: resumed?.from ?? formik.initialValues }) : draft.drop()));
-  useEffect(() => void storeDraft(), [values, dirty]);
+  const storeDraft = useRef(null);
+  useEffect(() => {
+    storeDraft.current = () => (dirty ? draft.keep({ values, from: resumed?.from ?? formik.initialValues }) : draft.drop());
+  });
+  useEffect(() => void storeDraft.current(), [values, dirty]);
 
   const check = () => ({ ...(schema && fieldErrors(schema, toInput(values))), ...validate?.(values) });
   // The server's word on a field stands until that field is changed.
@@ -67,11 +70,13 @@ export function useForm({ initialValues, schema, toInput = same, validate, onSub
   }
 
   async function save(intent) {
+    const restore = () => storeDraft.current();
     let result;
     setBusyWith(intent);
     try {
-      result = await onSubmit(toInput(values), { intent, values, resumedFrom: resumed?.from });
+      result = await onSubmit(toInput(values), { intent, values, resumedFrom: resumed?.from, draft: { drop: draft.drop, restore } });
     } catch (error) {
+      restore();
       if (error.code !== 'cancelled') setRefusal({ error, values });
       return false;
     } finally {

@@ -2,6 +2,7 @@ import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { useRecoilValue } from '../../recoil/recoil';
 import { sessionAtom } from '../../recoil/session';
 import { changesSince } from '../../services/outbox/changes';
+import { isCreateOf } from '../../services/outbox/kinds';
 
 export const useObservable = (observable) => useSyncExternalStore(observable.subscribe, observable.get);
 
@@ -38,5 +39,5 @@ export function useChanges(matters, asOf = Infinity) {
 /** Whether a record exists only in the queue, so that the server cannot be asked about it. */
 export function useIsUnsent(id) {
   const { items } = useAccount().account.outbox;
-  return useSyncExternalStore(items.subscribe, () => items.get().some(({ kind, body }) => body.id === id && kind !== 'completion'));
+  return useSyncExternalStore(items.subscribe, () => items.get().some((item) => isCreateOf(item, id)));
 }

@@ -1,4 +1,5 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { leadHolding } from '../../services/caseload/views';
 import { useOnline } from '../useOnline';
 import { useAccount, useObservable } from './useAccount';
 
@@ -29,7 +30,7 @@ export function useSavedFile(id) {
 /** The saved file that holds an application or a task. */
 export function useSavedFileHolding(recordId) {
   const { saved, loading } = useSavedData();
-  const file = useSavedFile([...saved.leads.values()].find((lead) => lead.record_ids.includes(recordId))?.id);
+  const file = useSavedFile(leadHolding(saved.leads, recordId)?.id);
   return loading ? undefined : file;
 }
 

@@ -11,8 +11,11 @@ import { WAYS } from './ways';
 const BLANK = { outcome: null, follow_up: null, body: '' };
 const SHORT_BOX = { minHeight: 72, maxHeight: 160 };
 
-/** Logs how a call or message went, and plans the next one, in one save. `startedAt` dates one that is logged late. */
-export function OutcomeSheet({ lead, way, startedAt, onClose }) {
+/**
+ * Logs how a call or message went, and plans the next one, in one save. `startedAt` dates one that is logged late.
+ * `alsoKept` ({drop, restore}) is the stored note to ask about it, which goes and returns with the form's draft.
+ */
+export function OutcomeSheet({ lead, way, startedAt, alsoKept, onClose }) {
   const { t } = useTranslation('contact');
   const { createConversationEntry, createTask } = useQueuedWrites();
   const [followUps] = useState(() => dueOptions(new Date()));
@@ -30,8 +33,10 @@ export function OutcomeSheet({ lead, way, startedAt, onClose }) {
   const toTask = (dueAt) => ({ title: t(`${way}.followUp`), due_at: dueAt, remind_at: isPastReminder(dueAt, new Date()) ? null : dueAt });
 
   /** Both are stored at once. If only one of them is, saving again adds just the other. */
-  async function save(entry, { values: { follow_up } }) {
-    const once = async (name, create, values) => (written.current[name] ??= await create({ ...values, lead_id: lead.id }));
+  async function save(entry, { values: { follow_up }, draft }) {
+    const onBoth = (act) => () => Promise.all([draft[act](), alsoKept[act]()]);
+    const drafts = { drop: onBoth('drop'), restore: onBoth('restore') };
+    const once = async (name, create, values) => (written.current[name] ??= await create({ ...values, lead_id: lead.id }, drafts));
     const results = await Promise.allSettled([
       once('entry', createConversationEntry, entry),
       follow_up && once('task', createTask, toTask(follow_up)),

@@ -11,11 +11,15 @@ const AWAITING_OUTCOME = 'contact';
 
 function useOutcomeSheet(drafts, first) {
   const [attempt, setAttempt] = useState(first);
+  const awaiting = {
+    drop: () => drafts.drop(AWAITING_OUTCOME),
+    restore: () => drafts.keep(AWAITING_OUTCOME, { startedAt: new Date().toISOString(), ...attempt }),
+  };
   function close() {
-    drafts.drop(AWAITING_OUTCOME);
+    awaiting.drop();
     setAttempt(null);
   }
-  return [attempt && <OutcomeSheet {...attempt} onClose={close} />, setAttempt];
+  return [attempt && <OutcomeSheet {...attempt} alsoKept={awaiting} onClose={close} />, setAttempt];
 }
 
 /** `contact(lead, way)` opens the phone's own app. Render `sheet`, which then waits for the person's return and asks how it went. */

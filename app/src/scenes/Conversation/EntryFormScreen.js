@@ -53,7 +53,7 @@ function NewEntry({ params: { lead_id, channel = 'call' }, onSaved }) {
       title={t('new')}
       subtitle={lead && fullName(lead)}
       entry={{ channel, direction: 'out', body: '', at: openedAt }}
-      onSubmit={(input) => createConversationEntry({ ...input, lead_id })}
+      onSubmit={(input, { draft }) => createConversationEntry({ ...input, lead_id }, draft)}
       onSaved={saved}
     />
   );

@@ -58,13 +58,13 @@ export function RecentStrip() {
     navigation.navigate(RECORDS[item.record_type].screen, { id: item.record_id });
   }
 
-  if (items.length === 0) return null;
+  if (items.length === 0 && !tapped) return null;
   return (
     <Stack gap={4} testID="recent">
       <SectionHeading title={t('recent')} />
       {/* Keyed by the newest, so that the strip is back at its start when that changes. */}
       <ScrollView
-        key={items[0].record_id}
+        key={items[0]?.record_id}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={{ marginHorizontal: -gutter }}

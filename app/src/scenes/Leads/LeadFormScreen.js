@@ -43,7 +43,7 @@ function NewLeadForm() {
       validate={validate}
       initialValues={{ ...formValues(), country: user.default_country }}
       secondary={{ label: t('form.saveAndAdd'), intent: 'another' }}
-      onSubmit={(input) => createLead({ ...leadSchema(input.country).parse(input), owner_id: input.owner_id })}
+      onSubmit={(input, { draft }) => createLead({ ...leadSchema(input.country).parse(input), owner_id: input.owner_id }, draft)}
       onSaved={onSaved}>
       {({ values, setValue }) => (
         <>

@@ -36,7 +36,7 @@ function NewNote({ place, onSaved }) {
       title={t('new')}
       subtitle={lead ? fullName(lead) : application?.student_name}
       isShared={Boolean(place.application_id)}
-      onSubmit={({ body }) => createNote({ ...place, body })}
+      onSubmit={({ body }, { draft }) => createNote({ ...place, body }, draft)}
       onSaved={onSaved}
     />
   );

@@ -38,7 +38,7 @@ function NewTask({ params: { lead_id = null }, navigation }) {
       schema={taskSchema}
       validate={reminderCheck(null)}
       initialValues={{ title: '', due_at: later ?? tomorrow, remind_at: null, lead_id }}
-      onSubmit={(input) => createTask(input)}
+      onSubmit={(input, { draft }) => createTask(input, draft)}
       onSaved={onSaved}>
       {({ values }) => (
         <>

@@ -1,6 +1,7 @@
 import { leadKeys } from '@admissions/rules';
 import { createObservable } from '../observable';
 import { withFileChanges, withTaskChanges } from '../outbox/changes';
+import { leadHolding } from './views';
 
 /** `syncedAsOf` is when the last whole sync began. `tasksRevision` is undefined until her tasks have been fetched once. */
 const NOTHING_SAVED = { loaded: false, syncedAsOf: 0, tasksRevision: undefined, leads: new Map(), tasks: new Map(), attention: [] };
@@ -61,11 +62,11 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
     const files = given.filter(([id, file]) => file || state.get().leads.has(id));
     if (!files.length) return;
     const rows = files.map(([id, file]) => [id, file && rowOf(file)]);
+    const dropped = files.filter(([, file]) => !file).map(([id]) => state.get().leads.get(id));
     await vault.write([...under('file:', files), ...under('lead:', rows)]);
     const open = files.filter(([id]) => openFiles.get().has(id));
     openFiles.set(changed(openFiles.get(), open));
     update({ leads: changed(state.get().leads, rows) });
-    const dropped = files.filter(([, file]) => !file).map(([id]) => id);
     if (dropped.length) await onDropped(dropped);
   }
 
@@ -89,6 +90,11 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
     state,
     openFiles,
     settled: () => turn,
+    /** Whether a lead, an application or a task is saved. */
+    holds(id) {
+      const { leads, tasks } = state.get();
+      return leads.has(id) || tasks.has(id) || Boolean(leadHolding(leads, id));
+    },
     /** Brings a file into `openFiles`, as null if none is saved. */
     openFile: inTurn(async (id) => {
       if (openFiles.get().has(id)) return;

@@ -102,3 +102,6 @@ export function savedHome({ leads, tasks, attention }, changes, { belongs, now }
     attention: atRisk,
   };
 }
+
+/** The saved lead whose file has this application or task. */
+export const leadHolding = (leads, recordId) => [...leads.values()].find((lead) => lead.record_ids.includes(recordId));

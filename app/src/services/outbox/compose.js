@@ -36,7 +36,14 @@ function draftLead(body, { user, now }) {
 /** Each record as the server will answer it, for screens to show meanwhile. */
 const DRAFTS = {
   lead: draftLead,
-  note: (body, { user, now }) => ({ lead_id: null, application_id: null, ...authoredBy(user), created_at: now, edited_at: null, ...body }),
+  note: (body, { user, now, lead }) => ({
+    application_id: null,
+    ...authoredBy(user),
+    created_at: now,
+    edited_at: null,
+    ...body,
+    lead_id: body.lead_id ?? lead?.id ?? null,
+  }),
   entry: (body, { user }) => ({ ...authoredBy(user), ...body }),
   task: (body, { user, student }) => ({
     lead_id: null,
@@ -63,7 +70,7 @@ export function composeCreate(kind, values, { user, lead }) {
 
   const body = { ...typed, ...schema.parse(typed), id: typed.id ?? newId() };
   if (kind === 'entry') body.at ??= now;
-  return { kind, body, student, record: DRAFTS[kind](body, { user, now, student }) };
+  return { kind, body, student, record: DRAFTS[kind](body, { user, now, lead, student }) };
 }
 
 /** `task` is the task as last seen, if it is known. */

@@ -14,6 +14,11 @@ export const KINDS = {
   completion: { toRequest: ({ id, ...body }) => ({ method: 'PATCH', path: `/tasks/${id}`, body }), perishable: 'done_at' },
 };
 
+export const isCreateOf = ({ kind, body }, id) => body.id === id && kind !== 'completion';
+
+/** The ids of an item's record, and of the student and the application that it is about. */
+export const subjectsOf = ({ record }) => [record.id, record.lead_id, record.application_id].filter(Boolean);
+
 /** An item needs the earlier one that creates its lead, or that creates or completes its task. */
 const needs = (item, earlier) => [item.body.lead_id, item.body.id].includes(earlier.body.id);
 

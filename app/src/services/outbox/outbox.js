@@ -78,11 +78,15 @@ export async function openOutbox({ userId, request, onSent, onChanged }) {
     sent,
     add,
     flush: sender.flush,
-    /** Like `add`, for a form that is still open: a prompt refusal is thrown back to it and leaves nothing in the queue. */
-    async submit(write) {
+    /**
+     * Like `add`, for a form that is still open: a prompt refusal is thrown back to it and leaves nothing in the queue.
+     * The form's `draft` is dropped while the queue holds the text, or an app that ended during the wait would offer it again.
+     */
+    async submit(write, draft) {
       const { id } = await add(write);
-      const refusal = await verdictOn(id);
+      const [refusal] = await Promise.all([verdictOn(id), draft?.drop()]);
       if (!refusal) return sent.get().find((change) => change.id === id)?.record ?? { ...write.record, pending: true };
+      await draft?.restore();
       await store.remove(id);
       throw new RequestError(refusal);
     },

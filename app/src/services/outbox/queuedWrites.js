@@ -1,3 +1,4 @@
+import { leadHolding } from '../caseload/views';
 import { queryClient } from '../queries';
 import { changesSince, recordsOf, withTaskChanges } from './changes';
 import { composeCompletion, composeCreate } from './compose';
@@ -26,8 +27,10 @@ export function queuedWrites({ outbox, caseload }, user) {
     return withTaskChanges(known ? [known] : [], changes(known ? Infinity : 0), (task) => task.id === id)[0];
   }
 
-  const compose = (kind, values) => composeCreate(kind, values, { user, lead: findLead(values.lead_id) });
-  const creator = (kind) => async (values) => outbox.submit(compose(kind, values));
+  const leadIdOfCase = (id) => id && (leadHolding(caseload.state.get().leads, id)?.id ?? among(recordsOnScreens(), id)?.lead_id);
+
+  const compose = (kind, values) => composeCreate(kind, values, { user, lead: findLead(values.lead_id ?? leadIdOfCase(values.application_id)) });
+  const creator = (kind) => async (values, draft) => outbox.submit(compose(kind, values), draft);
 
   return {
     createLead: creator('lead'),

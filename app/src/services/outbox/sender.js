@@ -1,17 +1,29 @@
 import { createBackoff } from '../backoff';
 import { online } from '../network';
-import { heldItems, KINDS } from './kinds';
+import { heldItems, KINDS, subjectsOf } from './kinds';
 
 const LONGEST_RETRY_WAIT_MS = 60_000;
+const TRIES_AT_THE_FRONT = 3;
 
-function nextToSend(items) {
+/** What is about the same student or record as an item that is set aside waits behind it. */
+function nextToSend(items, setAside) {
   const held = heldItems(items);
-  return items.find((item) => !item.refusal && !held.includes(item));
+  const waiting = new Set();
+  for (const item of items.filter((each) => !each.refusal && !held.includes(each))) {
+    const subjects = subjectsOf(item);
+    if (!setAside.has(item.id) && !subjects.some((id) => waiting.has(id))) return item;
+    subjects.forEach((id) => waiting.add(id));
+  }
 }
 
-/** Replays the queue in order, one item at a time, for as long as the server answers. */
+/** A proxy that rejects one request's content looks like no answer. A 429 or a full disk would meet every item alike. */
+const mayBeItsOwnFault = (error) => error.status >= 500 || error.code === 'offline';
+
+/** Replays the queue in order, one item at a time. One that keeps failing is set aside until the others have had their turn. */
 export function createSender({ store, exclusive, request, onSent, onRest }) {
   const retries = createBackoff(flush, LONGEST_RETRY_WAIT_MS);
+  const failures = new Map();
+  const setAside = new Set();
   let running = null;
   let stopped = false;
 
@@ -38,24 +50,35 @@ export function createSender({ store, exclusive, request, onSent, onRest }) {
     }
   }
 
-  const due = () => !stopped && online.get() && nextToSend(store.items.get());
+  const due = () => !stopped && online.get() && nextToSend(store.items.get(), setAside);
+
+  /** Resolves to whether the next item may go. */
+  async function attempt({ id }) {
+    try {
+      await exclusive(() => send(id));
+      failures.delete(id);
+      retries.reset();
+      return true;
+    } catch (error) {
+      if (!mayBeItsOwnFault(error)) return false;
+      failures.set(id, (failures.get(id) ?? 0) + 1);
+      if (setAside.size > 0 || failures.get(id) >= TRIES_AT_THE_FRONT) setAside.add(id);
+      return setAside.has(id);
+    }
+  }
 
   async function drain() {
-    try {
-      for (let item = due(); item; item = due()) {
-        await exclusive(() => send(item.id));
-        retries.reset();
-      }
-    } catch {
-      // No answer, a 5xx, a 429 or a full disk: the item keeps its place at the front.
-      if (!stopped) retries.schedule();
-    }
+    let item = due();
+    while (item && (await attempt(item))) item = due();
+    if (!stopped && (item || setAside.size > 0)) retries.schedule();
     running = null;
     onRest();
   }
 
   function flush() {
-    if (!running && due()) running = drain();
+    if (running) return running;
+    if (!nextToSend(store.items.get(), setAside)) setAside.clear();
+    if (due()) running = drain();
     return running;
   }
 
