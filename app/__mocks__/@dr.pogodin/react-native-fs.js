@@ -13,6 +13,7 @@ export const CachesDirectoryPath = '/cache';
 export const pickFile = jest.fn(async () => []);
 export const mkdir = async () => {};
 export const exists = async (path) => under(path).length > 0;
+export const readDir = async (folder) => under(folder).map((path) => ({ path, name: path.slice(folder.length + 1) }));
 export const stat = async (path) => fileAt(path);
 export const read = async (path, length, position, encoding) => fileAt(path).bytes.toString(encoding, position, position + length);
 export const unlink = async (path) => under(path).forEach((each) => disk.delete(each));

@@ -51,6 +51,16 @@ describe('on Android', () => {
     expect(blob.close).toHaveBeenCalled();
   });
 
+  test("the photo picker's own spare copies go after a choice, and at sign-out", async () => {
+    photograph(launchImageLibrary);
+    disk.set('/cache/rn_image_picker_lib_temp_1.jpg', { size: 4000 });
+    await (await pickPhoto()).discard();
+    expect(disk.size).toBe(0);
+    disk.set('/cache/rn_image_picker_lib_temp_2.jpg', { size: 4000 }).set('/cache/another-library', {});
+    await clearTemporaryFiles();
+    expect(copies()).toEqual(['/cache/another-library']);
+  });
+
   test('a huge file is measured without being loaded into memory', async () => {
     choose('content://media/document%3A8', { size: 900e6 });
     expect(await pickFile(PDF)).toMatchObject({ size: 900e6 });

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
 import { PermissionDeniedError } from './PermissionDeniedError';
-import { newTemporaryFile } from './temporaryFiles';
+import { newTemporaryFile, removePickerLeftovers } from './temporaryFiles';
 
 // A quality below 1 makes iOS turn HEIC into a real JPEG. 3,000 pixels keep an A4 page legible at about 1 MB.
 const PHOTO_OPTIONS = { mediaType: 'photo', quality: 0.8, maxWidth: 3000, maxHeight: 3000, assetRepresentationMode: 'compatible' };
@@ -24,7 +24,7 @@ function describe({ uri, discard }, name, size) {
 
 /** The chooser answers with a content URI on Android and a bookmark on iOS, and neither spells the name. */
 async function nameOfChosen(source, size) {
-  // The Podfile makes `stat` report the path behind a bookmark.
+  // A patch in scripts/native/patches.js makes `stat` report the path behind a bookmark.
   if (Platform.OS === 'ios') return (await stat(source)).originalFilepath.split('/').pop();
   if (size > LARGEST_NAMED_FILE) return UNNAMED;
   const blob = await (await fetch(source)).blob();
@@ -62,6 +62,7 @@ async function keepPhoto({ didCancel, errorCode, errorMessage, assets }, permiss
   const name = `Photo ${dayjs().format('YYYY-MM-DD HH.mm.ss')}.${extensionOf(uri)}`;
   const copy = await newTemporaryFile(name);
   await moveFile(decodeURI(uri), copy.path);
+  await removePickerLeftovers();
   return describe(copy, name, fileSize);
 }
 

@@ -1,7 +1,9 @@
-import { CachesDirectoryPath, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, exists, mkdir, readDir, unlink } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 
 // Picked and downloaded files all live here, so that signing out can remove them in one step.
 const ROOT = `${CachesDirectoryPath}/temporary-files`;
+const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
 let foldersMade = 0;
 
 const remove = async (path) => {
@@ -17,4 +19,11 @@ export async function newTemporaryFile(name) {
   return { path, uri: `file://${path.split('/').map(encodeURIComponent).join('/')}`, discard: () => remove(folder) };
 }
 
-export const clearTemporaryFiles = () => remove(ROOT);
+/** On Android the photo picker leaves a second copy of each chosen photo in the cache, and never names it. */
+export async function removePickerLeftovers() {
+  if (Platform.OS !== 'android') return;
+  const cached = await readDir(CachesDirectoryPath);
+  await Promise.all(cached.filter(({ name }) => name.startsWith(PICKER_PREFIX)).map(({ path }) => remove(path)));
+}
+
+export const clearTemporaryFiles = () => Promise.all([remove(ROOT), removePickerLeftovers()]);
