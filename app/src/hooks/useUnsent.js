@@ -3,7 +3,7 @@ import { useRecoilValue } from '../recoil/recoil';
 import { sessionAtom } from '../recoil/session';
 import { checkConnection } from '../services/network';
 import { createObservable } from '../services/observable';
-import { dependantsOf, heldItems, isEditable } from '../services/outbox/kinds';
+import { discardedWith, heldItems, isEditable } from '../services/outbox/kinds';
 import { useObservable } from './reading/useAccount';
 
 const SIGNED_OUT = createObservable([]);
@@ -23,11 +23,7 @@ export function useUnsent() {
       refused,
       retry: outbox?.retry,
       discard: outbox?.discard,
-      countDependants: (id) =>
-        dependantsOf(
-          queued.filter((item) => item.id === id && item.kind !== 'completion'),
-          queued
-        ).length,
+      countDependants: (id) => discardedWith(id, queued).length,
       sendNow: () => checkConnection().then(outbox.flush),
     };
   }, [outbox, queued]);

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@admissions/rules';
 import { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 
-const KEEP_SAVED_READS_MS = 30 * 24 * 60 * 60 * 1000;
+const KEEP_SAVED_READS_MS = 30 * DAY_MS;
 const PREFIX = 'read';
 
 // Being offline is an ordinary, instant failure of a request here, so the library's own pausing and retrying are off.

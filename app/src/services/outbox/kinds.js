@@ -23,12 +23,18 @@ export const subjectsOf = ({ record }) => [record.id, record.lead_id, record.app
 const needs = (item, earlier) => [item.body.lead_id, item.body.id].includes(earlier.body.id);
 
 /** The items that cannot go until one of `blockers` has, directly or through another. */
-export function dependantsOf(blockers, items) {
+function dependantsOf(blockers, items) {
   const blocking = [...blockers];
   for (const item of items) {
     if (!blockers.includes(item) && blocking.some((earlier) => earlier.order < item.order && needs(item, earlier))) blocking.push(item);
   }
   return blocking.slice(blockers.length);
+}
+
+/** What is discarded along with an item. A later completion of a task can go without an earlier one. */
+export function discardedWith(id, items) {
+  const creates = items.filter((item) => item.id === id && item.kind !== 'completion');
+  return dependantsOf(creates, items);
 }
 
 export const heldItems = (items) =>

@@ -4,7 +4,7 @@ import { createObservable } from '../observable';
 import { asStorageError, localError, RequestError } from '../RequestError';
 import { lastingSecret } from '../storage/keystore';
 import { openVault } from '../storage/vault';
-import { dependantsOf, isEditable } from './kinds';
+import { discardedWith, isEditable } from './kinds';
 import { createSender } from './sender';
 import { openItemStore } from './store';
 
@@ -99,8 +99,7 @@ export async function openOutbox({ userId, request, onSent, onChanged }) {
     async discard(id) {
       const item = find(id);
       if (!item) return;
-      const dependants = item.kind === 'completion' ? [] : dependantsOf([item], store.items.get());
-      for (const doomed of [...dependants.reverse(), item]) await store.remove(doomed.id);
+      for (const doomed of [...discardedWith(id, store.items.get()).reverse(), item]) await store.remove(doomed.id);
       sender.flush();
     },
     discardAll: () => Promise.all(store.items.get().map((item) => store.remove(item.id))),
