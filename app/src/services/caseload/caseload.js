@@ -90,10 +90,11 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
     state,
     openFiles,
     settled: () => turn,
-    /** Whether a lead, an application or a task is saved. */
+    /** Whether a lead, an application or a task is saved. A task can outlast its lead's file until the next whole sync, and then does not count. */
     holds(id) {
       const { leads, tasks } = state.get();
-      return leads.has(id) || tasks.has(id) || Boolean(leadHolding(leads, id));
+      if (tasks.has(id)) return !tasks.get(id).lead_id || leads.has(tasks.get(id).lead_id);
+      return leads.has(id) || Boolean(leadHolding(leads, id));
     },
     /** Brings a file into `openFiles`, as null if none is saved. */
     openFile: inTurn(async (id) => {
