@@ -30,7 +30,10 @@ export function searchTerms(query) {
 export const leadKeys = (lead) => ({
   search_text: searchText(lead),
   name_key: matchKey(fullName(lead)),
-  ...Object.fromEntries(KEYED_FILTERS.map((field) => [`${field}_key`, matchKey(lead[field])])),
+  source_key: matchKey(lead.source),
+  city_key: matchKey(lead.city),
+  state_key: matchKey(lead.state),
+  region_key: matchKey(lead.region),
 });
 
 /** Makes the test for a list's filters. The leads it is given must carry their `leadKeys`. */

@@ -1,5 +1,5 @@
 import { holds } from '#rules';
-import { allOf, raw, sql } from '../db/query.js';
+import { allOf, join, raw, sql } from '../db/query.js';
 
 // The one place that decides who sees which leads. A scope is the columns that a lead must match; null matches nothing.
 // The SQL conditions expect leads as `l`, applications as `a`, institutions as `i` and tasks as `t`.
@@ -19,26 +19,34 @@ export const within = (scope, table = 'l') =>
 
 const liveLeadsWithin = (scope) => sql`l.deleted_at is null and ${within(scope)}`;
 
-/** The same for a record on a lead. Where every lead is in reach it names the few deleted ones, which spares a count its join with all the others. */
-const onLiveLeadWithin = (scope, leadId) =>
-  scope && !Object.keys(scope).length
-    ? raw(`not exists (select from leads gone where gone.id = ${leadId} and gone.deleted_at is not null)`)
-    : liveLeadsWithin(scope);
+/** Naming the few deleted leads spares a count its join with all the others. */
+const onLiveLead = (leadId) => raw(`not exists (select from leads gone where gone.id = ${leadId} and gone.deleted_at is not null)`);
+
+const reachesAll = (scope) => scope && !Object.keys(scope).length;
 
 export const visibleLeads = (user) => liveLeadsWithin(leadScope(user));
 
 /** The institutions whose cases this account follows. */
 export const institutionScope = (user) => (user.role === 'institution' ? { org_id: user.org_id } : null);
 
-export const visibleApplications = (user) =>
-  user.role === 'institution' ? sql`l.deleted_at is null and ${within(institutionScope(user), 'i')}` : onLiveLeadWithin(leadScope(user), 'a.lead_id');
+export function visibleApplications(user) {
+  if (user.role === 'institution') return allOf(onLiveLead('a.lead_id'), within(institutionScope(user), 'i'));
+  return reachesAll(leadScope(user)) ? onLiveLead('a.lead_id') : visibleLeads(user);
+}
 
 /** The leads whose tasks this account sees. It may not see the leads themselves. */
 const taskScope = (user) => (holds(user, 'view_tasks') ? organisationScope(user) : leadScope(user));
 
-/** A task follows its lead, and one without a lead is its assignee's alone. */
-export const visibleTasks = (user) =>
-  sql`((t.lead_id is null and t.assignee_id = ${user.id}) or (t.lead_id is not null and ${onLiveLeadWithin(taskScope(user), 't.lead_id')}))`;
+export const onTaskLeadWithin = (scope) => sql`exists (select from leads l where l.id = t.lead_id and ${liveLeadsWithin(scope)})`;
+
+/** A task follows its lead, and one without a lead is its assignee's alone. A count adds up the two kinds, as each has an index of its own. */
+export function visibleTaskKinds(user) {
+  const scope = taskScope(user);
+  const leadInReach = reachesAll(scope) ? onLiveLead('t.lead_id') : onTaskLeadWithin(scope);
+  return [sql`t.lead_id is not null and ${leadInReach}`, sql`t.lead_id is null and t.assignee_id = ${user.id}`];
+}
+
+export const visibleTasks = (user) => sql`(${join(visibleTaskKinds(user), ' or ')})`;
 
 /** An admin with the dashboard may count the leads and tasks in their reach without seeing them. Never read rows as this account. */
 export const asCounter = (user) =>

@@ -2,9 +2,9 @@ import { DAY_MS, holds, matchKey, takesLeads } from '#rules';
 import { clock } from '../../clock.js';
 import { allOf, firstRow, join, raw, rows, sql } from '../../db/query.js';
 import { countByStage } from '../casework/applicationList.js';
-import { groupConditions, TASKS_FROM } from '../casework/taskList.js';
+import { groupConditions } from '../casework/taskList.js';
 import { filterConditions, topPriorityLeads } from '../leads/list.js';
-import { asCounter, organisationScope, visibleLeads, visibleTasks, within } from '../visibility.js';
+import { asCounter, onTaskLeadWithin, organisationScope, visibleLeads, visibleTaskKinds, within } from '../visibility.js';
 
 const MOST_REGIONS = 8;
 const CONVERSION_DAYS = 90;
@@ -42,14 +42,10 @@ function countLeads(inScope, filters) {
   return rows(sql`select l.owner_id, l.region, count(*)::integer as leads, ${join(counts)} from leads l where ${inScope} group by 1, 2`);
 }
 
-/** Within one organisation its leads' tasks and the admin's own are found apart, as each then has an index. */
 function countOverdueTasks(counter, org_id) {
-  const overdue = (part) => {
-    const where = allOf(visibleTasks(counter), groupConditions('UTC').overdue, org_id && sql`l.org_id = ${org_id}`, part);
-    return sql`select t.assignee_id ${TASKS_FROM} where ${where}`;
-  };
-  const parts = holds(counter, 'all_orgs') ? [overdue()] : [overdue(visibleLeads(counter)), overdue(sql`t.lead_id is null`)];
-  return rows(sql`select assignee_id, count(*)::integer as count from (${join(parts, ' union all ')}) t group by 1`);
+  const chosen = allOf(groupConditions('UTC').overdue, org_id && onTaskLeadWithin({ org_id }));
+  const kinds = visibleTaskKinds(counter).map((kind) => sql`select t.assignee_id from tasks t where ${kind} and ${chosen}`);
+  return rows(sql`select assignee_id, count(*)::integer as count from (${join(kinds, ' union all ')}) t group by 1`);
 }
 
 /** The largest regions, each under its commonest spelling, then the leads without one. */

@@ -39,11 +39,12 @@ export async function conditionsBesidesStage(user, { q, lead_id, institution_id,
   );
 }
 
+export const forEveryStage = (counted) => Object.fromEntries(STAGES.map((stage) => [stage, counted.find((row) => row.stage === stage)?.count ?? 0]));
+
 /** How many applications are at each stage, under every filter but the stage. */
 export async function countByStage(user, filters = {}) {
   const where = await conditionsBesidesStage(user, filters);
-  const found = await rows(sql`select a.stage, count(*)::integer as count ${APPLICATIONS_FROM} where ${where} group by 1`, planFor(user));
-  return Object.fromEntries(STAGES.map((stage) => [stage, found.find((row) => row.stage === stage)?.count ?? 0]));
+  return forEveryStage(await rows(sql`select a.stage, count(*)::integer as count ${APPLICATIONS_FROM} where ${where} group by 1`, planFor(user)));
 }
 
 export async function listApplications(user, { limit, cursor, stage, ...filters }) {

@@ -1,32 +1,31 @@
-import { allOf, rows, sql } from '../../db/query.js';
+import { asArray, firstRow, sql } from '../../db/query.js';
 import { planFor } from '../leads/list.js';
-import { conditionsBesidesStage, countByStage, listApplications } from './applicationList.js';
+import { conditionsBesidesStage, forEveryStage, listApplications } from './applicationList.js';
 import { APPLICATIONS_FROM } from './views.js';
 
-/** Spellings of one intake count as one, under the commonest. Cases with none come last, as null. */
-const countByIntake = (user, where) =>
-  rows(
-    sql`select mode() within group (order by a.intake) as intake, count(*)::integer as count ${APPLICATIONS_FROM}
-    where ${where} group by a.intake_key order by a.intake_key is null, count desc, a.intake_key`,
+/**
+ * The applications that match the filters, read once and counted three ways. The count by stage passes over the stage filter.
+ * Spellings of one intake count as one, under the commonest, and cases with none come last, as null.
+ */
+export async function countApplications(user, { stage, ...filters }) {
+  const byStage = sql`select stage, sum(count) as count from alike group by 1`;
+  const byIntake = sql`select (array_agg(intake order by count desc, intake))[1] as intake, sum(count) as count
+    from (select intake_key, intake, sum(count) as count from at_stage group by 1, 2) spellings
+    group by intake_key order by intake_key is null, 2 desc, intake_key`;
+  const byInstitution = sql`select i.id, i.name, sum(count) as count from at_stage join institutions i on i.id = institution_id
+    group by i.id order by i.name, i.id`;
+  const counts = await firstRow(
+    sql`with alike as (select a.stage, a.intake_key, a.intake, a.institution_id, count(*) ${APPLICATIONS_FROM}
+      where ${await conditionsBesidesStage(user, filters)} group by 1, 2, 3, 4),
+    at_stage as (select * from alike where stage = coalesce(${stage ?? null}, stage))
+    select ${asArray(byStage)} as by_stage, ${asArray(byIntake)} as by_intake, ${asArray(byInstitution)} as by_institution`,
     planFor(user)
   );
-
-const countByInstitution = (user, where) =>
-  rows(sql`select i.id, i.name, count(*)::integer as count ${APPLICATIONS_FROM} where ${where} group by i.id order by i.name, i.id`, planFor(user));
-
-/** The applications that match the filters, counted three ways. The count by stage passes over the stage filter. */
-export async function countApplications(user, { stage, ...filters }) {
-  const where = allOf(await conditionsBesidesStage(user, filters), stage && sql`a.stage = ${stage}`);
-  return {
-    by_stage: await countByStage(user, filters),
-    by_intake: await countByIntake(user, where),
-    by_institution: await countByInstitution(user, where),
-  };
+  return { ...counts, by_stage: forEveryStage(counts.by_stage) };
 }
 
 export async function readInsights(user) {
-  const by_stage = await countByStage(user);
-  const by_intake = await countByIntake(user, await conditionsBesidesStage(user, {}));
+  const { by_stage, by_intake } = await countApplications(user, {});
   return { total: Object.values(by_stage).reduce((sum, count) => sum + count), by_stage, by_intake };
 }
 

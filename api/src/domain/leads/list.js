@@ -21,8 +21,19 @@ const ORDERS = {
 
 const IS_OPEN = raw(`l.status not in (${CLOSED_STATUSES.map((status) => `'${status}'`).join(', ')})`);
 
-/** One condition for each term of a search, on SQL text that holds a lead's search text. */
-export const searchConditions = (q, text = 'l.search_text') => searchTerms(q).map((term) => sql`${raw(text)} like ${`%${term}%`}`);
+// The same bytes and statistics, under a collation that the search index was not built with.
+const UNINDEXED_TEXT = 'l.search_text collate "POSIX"';
+
+/**
+ * One condition for each term of a search, on `text` if that is given, or else on a lead's search text.
+ * The search index needs three letters, which make four trigrams. For fewer, the planner would read all of it and then every lead.
+ */
+export const searchConditions = (q, text) =>
+  searchTerms(q).map((term) => {
+    const holdsTerm = (column) => sql`${raw(column)} like ${`%${term}%`}`;
+    if (text) return holdsTerm(text);
+    return sql`case when cardinality(show_trgm(${term})) > 3 then ${holdsTerm('l.search_text')} else ${holdsTerm(UNINDEXED_TEXT)} end`;
+  });
 
 /** What the filters ask of a lead. Lists, counts and exports share it, so that they agree. It does not check visibility. */
 export function filterConditions(filters, searchText) {
@@ -45,8 +56,8 @@ export function filterConditions(filters, searchText) {
 export const planFor = (user) => (leadScope(user)?.owner_id ? PREPARED : undefined);
 
 export function listLeads(user, { limit, cursor, ...filters }) {
-  // Reading one caseload is quicker than the search index of all leads, which an expression cannot use.
-  const where = allOf(visibleLeads(user), filterConditions(filters, planFor(user) && "(l.search_text || '')"));
+  // Reading one caseload is quicker than the search index of all leads.
+  const where = allOf(visibleLeads(user), filterConditions(filters, planFor(user) && UNINDEXED_TEXT));
   const order = ORDERS[leadSort(filters)];
   // Few leads need an owner, which the planner cannot know. `offset 0` makes it find them first, rather than walk all leads in order.
   const query = filters.needs_owner

@@ -91,14 +91,15 @@ export function rowReader({ headers, mapping, dateReaders, country, source, keep
       [typed[field], columnOf[field]] = [value, header];
     }
 
-    const { data, error } = schema.safeParse({ source, ...typed, ...splitName(typed) });
+    const { data, error } = schema.safeParse(Object.assign(typed, splitName(typed), { source: typed.source ?? source }));
     if (error) {
       const problems = Object.entries(issuesByField(error.issues)).map(([field, text]) => (columnOf[field] ? `${columnOf[field]}: ${text}` : text));
       return { problem: [...new Set(problems)].join(' ') };
     }
     const note = noteSchema.safeParse(keep_unmatched ? unmatched.join('\n') : '');
     if (note.error) return { problem: `The other columns do not fit in a note of ${LIMITS.longText.toLocaleString('en')} characters.` };
-    const lead = { ...data, second_phone: data.second_phone === data.phone ? null : data.second_phone, created_at: typed.created_at };
-    return { lead: { ...lead, ...leadKeys(lead) }, note: note.data };
+    if (data.second_phone === data.phone) data.second_phone = undefined;
+    // Spreading these into a new object would take a tenth of the import's time.
+    return { lead: Object.assign(data, leadKeys(data), { created_at: typed.created_at }), note: note.data };
   };
 }
