@@ -19,8 +19,11 @@ export const within = (scope, table = 'l') =>
 
 const liveLeadsWithin = (scope) => sql`l.deleted_at is null and ${within(scope)}`;
 
-/** Naming the few deleted leads spares a count its join with all the others. */
-const onLiveLead = (leadId) => raw(`not exists (select from leads gone where gone.id = ${leadId} and gone.deleted_at is not null)`);
+/**
+ * Naming the few deleted leads spares a count its join with all the others.
+ * `not exists` would become a join, which compares every record with every deleted lead while the statistics say that there are none.
+ */
+const onLiveLead = (leadId) => raw(`exists (select from leads gone where gone.id = ${leadId} and gone.deleted_at is not null) is false`);
 
 const reachesAll = (scope) => scope && !Object.keys(scope).length;
 

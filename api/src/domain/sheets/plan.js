@@ -56,7 +56,7 @@ export async function* matchedBatches({ batches }, orgId) {
   const remember = (lead) => [...contactsOf(lead), ...namedContactsOf(lead)].forEach((key) => seen.add(key));
   // An export from before a merge still lists the record that was merged away.
   const mergedAway = await rows(sql`select m.name_key, m.phone, m.email from leads m join leads survivor on survivor.id = m.merged_into
-    where m.org_id = ${orgId} and survivor.deleted_at is null`);
+    where m.merged_into is not null and m.org_id = ${orgId} and survivor.deleted_at is null`);
   for (const key of mergedAway.flatMap(namedContactsOf)) seen.add(key);
   for (const bytes of batches) {
     const batch = JSON.parse(new TextDecoder().decode(bytes));
