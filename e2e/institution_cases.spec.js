@@ -24,13 +24,16 @@ test('one request fills Home, and a case takes only a note and a stage update', 
   const lead = await addLead(api, { first_name: 'Priya', email: 'priya@example.com', level: 'master' });
   const { id } = await addApplication(api, lead, { stage: 'accepted' });
   await api.must.post(`/applications/${id}/requirements`, { title: 'Pay the deposit' });
+  await addApplication(api, await addLead(api));
   const asked = new Set();
   page.on('request', (request) => /\/(applications|insights)/.test(request.url()) && asked.add(request.url()));
   await signIn('institution');
 
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await expect(page.getByTestId('application')).toHaveCount(5);
   await expect(shown(page, 'May 2028', { exact: true })).toBeVisible();
   expect(asked.size).toBe(1);
+  await button(page, 'Show all 6 cases').click();
+  await expect(page.getByTestId('application')).toHaveCount(6);
   await button(page, 'Accepted: 1').click();
   await expect(page.getByTestId('application')).toHaveText([/Priya/]);
   await expectAccessible(page);

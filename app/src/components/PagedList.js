@@ -14,9 +14,9 @@ const FOLLOW_TOP = { disabled: true };
 
 /**
  * A long list with all its states. `query` is what a read hook returns; `items` stands in for its rows, or for it.
- * `renderItem` takes the row itself, `empty` is an EmptyState's props, and other props go to the FlashList.
+ * `renderItem` takes the row itself, `empty` is an EmptyState's props, `footer` follows the last page, and other props go to the FlashList.
  */
-export function PagedList({ query = {}, items = query.items ?? [], renderItem, header, empty, clearDisc, gap = 10, ...rest }) {
+export function PagedList({ query = {}, items = query.items ?? [], renderItem, header, footer, empty, clearDisc, gap = 10, ...rest }) {
   const { t } = useTranslation();
   const { gutter } = useTheme();
   const { error, loading, refresh, hasMore, loadMore, loadingMore } = query;
@@ -33,7 +33,7 @@ export function PagedList({ query = {}, items = query.items ?? [], renderItem, h
       renderItem={({ item, index }) => <Cell $gap={gap}>{renderItem(item, index)}</Cell>}
       ListHeaderComponent={header ? <Header gap={gap}>{header}</Header> : null}
       ListEmptyComponent={placeholder}
-      ListFooterComponent={more || null}
+      ListFooterComponent={more || footer || null}
       onEndReached={() => hasMore && !loadingMore && loadMore()}
       onEndReachedThreshold={1.5}
       refreshControl={useRefreshControl(refresh)}

@@ -21,7 +21,7 @@ export { KitProvider } from './KitProvider';
 export { Divider, Fill, Inline, Stack } from './Layout';
 export { OverlayProvider } from './OverlayProvider';
 export { PagedList } from './PagedList';
-export { ReadValue } from './ReadValue';
+export { ReadValue, ReadValues } from './ReadValue';
 export { QueryState, RecordFrame } from './RecordFrame';
 export { Checkbox, MenuRow, OptionRow, SwitchRow } from './Rows';
 export { Screen } from './Screen';

@@ -1,10 +1,10 @@
 import { isEndedStage, STAGES } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
-import { ScrollBody } from '../../components';
+import { Stack } from '../../components';
 import { wordFor } from '../../locales/words';
 import { Chart } from '../Dashboard/Chart';
 
-export function Insights({ insights: { by_stage, by_intake }, onRefresh, onStage }) {
+export function Insights({ insights: { by_stage, by_intake }, onStage }) {
   const { t } = useTranslation('institution');
   const stageBars = STAGES.map((stage) => ({
     label: wordFor('stage', stage),
@@ -13,9 +13,9 @@ export function Insights({ insights: { by_stage, by_intake }, onRefresh, onStage
     onPress: () => onStage(stage),
   }));
   return (
-    <ScrollBody gap={16} onRefresh={onRefresh}>
+    <Stack gap={16}>
       <Chart title={t('byStage')} bars={stageBars} />
       <Chart title={t('byIntake')} bars={by_intake.map(({ intake, count }) => ({ label: intake ?? t('noIntake'), value: count }))} />
-    </ScrollBody>
+    </Stack>
   );
 }

@@ -1,53 +1,70 @@
+import { useScrollToTop } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, Screen, SearchPill, Segments } from '../../components';
+import { Button, PagedList, Screen, SearchPill, SectionHeading, Stack } from '../../components';
 import { useSearchedList } from '../../hooks/useSearchedList';
 import { useSession } from '../../hooks/useSession';
+import { wordFor } from '../../locales/words';
 import { ApplicationCard } from '../Applications/ApplicationCard';
 import { Insights } from './Insights';
 import { StageCards } from './StageCards';
 
-const VIEWS = ['cases', 'insights'];
+const AT_FIRST = 5;
 
+/** Counts, cases and insights, one under another. The list starts folded, so that hundreds of cases do not bury the insights. */
 export function InstitutionHomeScreen() {
   const { t } = useTranslation('institution');
   const { user } = useSession();
-  const [view, setView] = useState('cases');
   const [stage, setStage] = useState(null);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const list = useRef(null);
+  useScrollToTop(list);
   const cases = useSearchedList('/applications', { stage });
+  const isSearching = Boolean(cases.search.value);
   const insights = cases.extra.insights?.total > 0 && cases.extra.insights;
+  const count = insights && (stage ? insights.by_stage[stage] : insights.total);
+  const canFold = !isSearching && count > AT_FIRST;
+  const isFolded = canFold && !isUnfolded;
 
   function showCases(atStage) {
     cases.search.onChange('');
     setStage(atStage);
-    setView('cases');
+    list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
   const empty =
-    cases.search.value || stage
+    isSearching || stage
       ? { icon: SearchX, title: t('noMatch'), action: { label: t('showAll'), onPress: () => showCases(null) } }
       : { title: t('empty'), message: t('emptyHelp') };
 
-  const header = (
+  const header = insights && (
     <>
-      <Segments label={t('views.label')} options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))} value={view} onChange={setView} />
-      {view === 'cases' && <SearchPill label={t('search')} {...cases.search} />}
+      <StageCards insights={insights} stage={stage} onChange={setStage} />
+      <SectionHeading
+        title={stage ? wordFor('stage', stage) : t('cases')}
+        action={canFold && isUnfolded && { label: t('fold'), onPress: () => setUnfolded(false) }}
+      />
     </>
   );
 
+  const footer = insights && !isSearching && (
+    <Stack gap={16}>
+      {isFolded && <Button compact label={t('unfold', { count })} onPress={() => setUnfolded(true)} />}
+      <Insights insights={insights} onStage={showCases} />
+    </Stack>
+  );
+
   return (
-    <Screen title={t('title')} subtitle={user.org_name} header={header}>
-      {view === 'insights' && insights ? (
-        <Insights insights={insights} onRefresh={cases.refresh} onStage={showCases} />
-      ) : (
-        <PagedList
-          query={cases}
-          header={insights && <StageCards insights={insights} stage={stage} onChange={setStage} />}
-          renderItem={(application) => <ApplicationCard application={application} showStudent />}
-          empty={empty}
-        />
-      )}
+    <Screen title={t('title')} subtitle={user.org_name} header={<SearchPill label={t('search')} {...cases.search} />}>
+      <PagedList
+        ref={list}
+        query={isFolded ? { ...cases, items: cases.items.slice(0, AT_FIRST), hasMore: false } : cases}
+        header={header}
+        footer={footer}
+        renderItem={(application) => <ApplicationCard application={application} showStudent />}
+        empty={empty}
+      />
     </Screen>
   );
 }
