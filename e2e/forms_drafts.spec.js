@@ -35,7 +35,7 @@ test('a half-typed lead is offered on Home after a restart, until it is saved or
   await expect.poll(() => api.all('/leads')).toMatchObject([{ first_name: 'Priya', phone: '+447700900123' }]);
 
   await restart(page);
-  await expect(shown(page, "Today's tasks")).toBeVisible();
+  await expect(shown(page, 'Today’s tasks')).toBeVisible();
   await expect(shown(page, 'Not saved yet')).toHaveCount(0);
 });
 
@@ -47,7 +47,7 @@ test('a note outlives a session that the server ended, and only its author gets 
   await expect(page.getByRole('button', { name: /^Counsellor/ })).toBeVisible();
 
   const other = await signIn('colleague');
-  await expect(shown(page, "Today's tasks")).toBeVisible();
+  await expect(shown(page, 'Today’s tasks')).toBeVisible();
   await expect(shown(page, 'Not saved yet')).toHaveCount(0);
   await other.must.post('/auth/logout');
 
@@ -95,6 +95,6 @@ test('the outcome of a call is still asked for when the app was ended during it'
     .toMatchObject({ conversation: [{ body: 'Spoke with the student. Sits IELTS in March.' }] });
 
   await restart(page);
-  await expect(shown(page, "Today's tasks")).toBeVisible();
+  await expect(shown(page, 'Today’s tasks')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

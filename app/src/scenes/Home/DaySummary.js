@@ -22,9 +22,11 @@ export function DaySummary({ counts, onPress }) {
 }
 
 const Tile = styled(Touchable)`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-width: 18%;
   align-items: center;
-  padding: 6px 2px;
+  padding: 6px 3px;
   border-radius: ${({ theme }) => theme.radius.field}px;
   background-color: ${({ theme }) => theme.colors.track};
 `;

@@ -11,6 +11,7 @@ import { WorkingLeadRow } from '../Leads/WorkingLeadRow';
 import { useOpenLead } from '../Student/useOpenLead';
 import { TaskRow } from '../Tasks/TaskRow';
 import { DaySummary } from './DaySummary';
+import { FirstLead } from './FirstLead';
 import { HomeSection } from './HomeSection';
 import { RecentStrip } from './RecentStrip';
 import { Unfinished } from './Unfinished';
@@ -50,6 +51,7 @@ export function HomeScreen({ navigation }) {
           {() => (
             <Stack gap={18} ref={body} collapsable={false}>
               <Unfinished />
+              {!Object.values(counts).some(Boolean) && <FirstLead />}
               <RecentStrip />
               <HomeSection {...tasks('today')} tone="primary" />
               <HomeSection {...tasks('overdue')} tone="danger" />
