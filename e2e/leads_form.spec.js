@@ -10,7 +10,7 @@ test('an empty organisation shows the empty message, and a lead with only a firs
 
   await button(page, 'Add a lead').click();
   await fillFields(page, { 'First name': 'Asha', Phone: '07700 900123' });
-  await expect(shown(page, 'Saved as +44 7700 900123')).toBeVisible();
+  await expect(shown(page, 'Will be saved as +44 7700 900123')).toBeVisible();
   await button(page, 'Save').click();
 
   await expect(pageTitle(page, 'Asha')).toBeVisible();

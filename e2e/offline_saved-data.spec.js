@@ -46,7 +46,7 @@ test("on a shared phone, the next person finds nothing of the last one's, offlin
   await wholeCaseloadSaved(page, await signIn('newcomer'));
   await setServerSwitch(workspace, { offline: true });
   await page.goto(`/app/leads/${lead.id}`);
-  await expect(shown(page, 'Could not load this')).toBeVisible();
+  await expect(shown(page, 'No connection')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Leads');
   await expect(shown(page, 'No leads yet. Add your first enquiry.')).toBeVisible();

@@ -9,16 +9,24 @@ export const DISC_CLEARANCE = 92;
 /** The screen's main "add", as the last child of a Screen. */
 export function AddDisc({ icon = Plus, ...rest }) {
   return (
-    <Disc {...rest}>
-      <Icon icon={icon} tone="onAccent" size={28} />
-    </Disc>
+    <Backing>
+      <Disc {...rest}>
+        <Icon icon={icon} tone="onAccent" size={28} />
+      </Disc>
+    </Backing>
   );
 }
 
-const Disc = styled(Touchable)`
+// Keeps the rows underneath from showing through a pressed or dimmed disc.
+const Backing = styled.View`
   position: absolute;
   right: 16px;
   bottom: 16px;
+  border-radius: 30px;
+  background-color: ${({ theme }) => theme.colors.sheet};
+`;
+
+const Disc = styled(Touchable)`
   align-items: center;
   justify-content: center;
   width: 60px;

@@ -43,6 +43,7 @@ const Action = styled(Touchable)`
   justify-content: center;
   min-height: ${({ theme }) => theme.target}px;
   margin: -4px 0px -10px;
+  padding: 8px 0px 10px;
 `;
 
 const ActionText = styled(Label)`

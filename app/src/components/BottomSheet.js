@@ -10,7 +10,7 @@ import { Fill, Inline } from './Layout';
 import { Overlay } from './Overlay';
 import { Footer } from './Screen';
 import { ScrollBody } from './ScrollBody';
-import { Heading } from './Text';
+import { Heading, PINNED_SCALE } from './Text';
 import { SheetToastHost } from './ToastHost';
 
 function OpenSheet({ title, onClose, footer, tall, gap = 12, scrollRef, children }) {
@@ -34,7 +34,7 @@ function OpenSheet({ title, onClose, footer, tall, gap = 12, scrollRef, children
         <Panel $tall={tall} style={{ paddingBottom: insets.bottom, transform: [{ translateY: rise }] }}>
           <Top>
             <Fill>
-              <Heading role="heading" aria-level={2} numberOfLines={2}>
+              <Heading role="heading" aria-level={2} numberOfLines={3} maxFontSizeMultiplier={PINNED_SCALE}>
                 {title}
               </Heading>
             </Fill>

@@ -13,14 +13,14 @@ const VARIANTS = {
 };
 
 /** A full-size button writes its `disabledReason` underneath; a `compact` one tells it when tapped. */
-export function Button({ label, icon, variant = 'outlined', compact, busy, disabledReason, onPress, ...rest }) {
+export function Button({ label, icon, variant = 'outlined', compact, busy, disabledReason, maxFontSizeMultiplier, onPress, ...rest }) {
   const { colors } = useTheme();
   const look = VARIANTS[variant];
   const Words = compact ? Label : Strong;
   const button = (
     <Frame $look={look} $compact={compact} aria-busy={busy} disabledReason={disabledReason} onPress={busy ? undefined : onPress} {...rest}>
       {busy ? <ActivityIndicator aria-hidden color={colors[look.ink]} /> : icon && <Icon icon={icon} tone={look.ink} size={compact ? 18 : 20} />}
-      <Words tone={look.ink} centred style={SHRINK}>
+      <Words tone={look.ink} centred style={SHRINK} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Words>
     </Frame>
@@ -29,7 +29,9 @@ export function Button({ label, icon, variant = 'outlined', compact, busy, disab
   return (
     <Stack gap={6}>
       {button}
-      <Caption centred>{disabledReason}</Caption>
+      <Caption centred maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        {disabledReason}
+      </Caption>
     </Stack>
   );
 }

@@ -19,14 +19,16 @@ const STAGE_TONES = {
   withdrawn: 'neutral',
 };
 
-/** A small tag. Tones: neutral, primary, info, success, warning, danger. */
-export function Chip({ label, tone = 'neutral', icon }) {
+/** A small tag. Tones: neutral, primary, info, success, warning, danger. Give `numberOfLines` to one that holds a name. */
+export function Chip({ label, tone = 'neutral', icon, numberOfLines }) {
   const { fill, ink } = useTheme().tones[tone];
   return (
     <Hug>
       <Tag $fill={fill}>
         {icon && <Icon icon={icon} color={ink} size={13} />}
-        <TagText $ink={ink}>{label}</TagText>
+        <TagText $ink={ink} numberOfLines={numberOfLines}>
+          {label}
+        </TagText>
       </Tag>
     </Hug>
   );

@@ -8,12 +8,15 @@ import { Input, InputBox } from './Input';
 import { Stack } from './Layout';
 import { Overlay } from './Overlay';
 import { Body, Heading, Label } from './Text';
+import { useRoom } from './useRoom';
 
 const PANEL_CONTENT = { padding: 20, gap: 16 };
 
 function Dialog({ title, message, typedWord, choices, answer }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  // In a short window the keyboard would push the warning out of sight before it is read.
+  const { isShort } = useRoom();
   const isLocked = Boolean(typedWord) && typed.trim().toUpperCase() !== typedWord.toUpperCase();
   const prompt = t('confirm.typeWord', { word: typedWord });
   return (
@@ -31,7 +34,14 @@ function Dialog({ title, message, typedWord, choices, answer }) {
               <Stack gap={6}>
                 <Label>{prompt}</Label>
                 <InputBox>
-                  <Input aria-label={prompt} value={typed} onChangeText={setTyped} autoCapitalize="characters" autoCorrect={false} autoFocus />
+                  <Input
+                    aria-label={prompt}
+                    value={typed}
+                    onChangeText={setTyped}
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                    autoFocus={!isShort}
+                  />
                 </InputBox>
               </Stack>
             )}

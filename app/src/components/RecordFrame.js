@@ -1,4 +1,5 @@
 import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 import { ErrorState, isWithheld, LoadingState } from './States';
 
 const canShow = ({ data, error }) => data != null && !isWithheld(error);
@@ -9,12 +10,14 @@ export function QueryState({ query: { data, error, refresh }, children }) {
   return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
 }
 
-/** The same for a whole screen: `children` returns the record's own Screen, and `title` heads the one shown until then. */
-export function RecordFrame({ query, title, children }) {
+/** The same for a whole screen: `children` returns the record's own Screen, and other props go to the one shown until then. */
+export function RecordFrame({ query, children, ...frame }) {
   if (canShow(query)) return children(query.data);
   return (
-    <Screen title={title}>
-      <QueryState query={query} />
+    <Screen {...frame}>
+      <ScrollBody>
+        <QueryState query={query} />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,11 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import styled from 'styled-components/native';
 import { Chip } from './Chip';
 import { Icon } from './Icon';
 import { Fill } from './Layout';
 import { Body, Caption } from './Text';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
 
 function Words({ label, description, tone }) {
   return (
@@ -18,9 +21,10 @@ function Words({ label, description, tone }) {
 
 /** A row that leads somewhere, with an optional `count`. */
 export function MenuRow({ label, description, icon, count, danger, ...rest }) {
+  const { isCramped } = useRoom();
   return (
     <FilledLine {...rest}>
-      {icon && <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />}
+      {icon && !isCramped && <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />}
       <Words label={label} description={description} tone={danger ? 'danger' : 'text'} />
       {Boolean(count) && <Chip label={count} tone="danger" />}
       <Icon icon={ChevronRight} tone="quiet" size={18} />
@@ -56,8 +60,8 @@ export function Checkbox({ label, description, hideLabel, value, onChange, ...re
 export function OptionRow({ label, description, selected, ...rest }) {
   return (
     <Line role="radio" aria-checked={Boolean(selected)} {...rest}>
+      <Icon icon={selected ? CircleCheck : Circle} tone={selected ? 'primary' : 'border'} />
       <Words label={label} description={description} tone={selected ? 'primary' : 'text'} />
-      {selected && <Icon icon={Check} />}
     </Line>
   );
 }

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from './Button';
 import { Fill, Inline, Stack } from './Layout';
-import { Heading, Strong, Subline, Title } from './Text';
+import { Heading, PINNED_SCALE, Strong, Subline, Title } from './Text';
 import { Touchable } from './Touchable';
 import { useRoom } from './useRoom';
 
@@ -15,7 +15,13 @@ function HeaderAction({ label, icon, busy, onPress, ...rest }) {
   if (icon && !busy) return <IconButton icon={icon} tone="onHeader" label={label} onPress={onPress} {...rest} />;
   return (
     <TextAction label={label} aria-busy={busy} onPress={busy ? undefined : onPress} {...rest}>
-      {busy ? <ActivityIndicator aria-hidden color={colors.onHeader} /> : <Strong tone="onHeader">{label}</Strong>}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors.onHeader} />
+      ) : (
+        <Strong tone="onHeader" maxFontSizeMultiplier={PINNED_SCALE}>
+          {label}
+        </Strong>
+      )}
     </TextAction>
   );
 }
@@ -28,8 +34,8 @@ export function ScreenHeader({ title, subtitle, onBack, actions = [], children }
   const { t } = useTranslation();
   const { isShort } = useRoom();
   const isSlim = Boolean(onBack) && !actions.some(Boolean) && isShort;
-  const isLong = title?.length > LONG_TITLE;
-  const Words = isLong || isSlim ? Heading : Title;
+  const sharesItsLine = !onBack && actions.some((action) => action && !action.icon);
+  const Words = title?.length > LONG_TITLE || sharesItsLine || (onBack && isShort) ? Heading : Title;
   const back = <Back icon={ArrowLeft} tone="onHeader" size={24} label={t('back')} onPress={onBack} />;
   const buttons = (
     <Actions gap={0}>
@@ -39,7 +45,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions = [], children }
     </Actions>
   );
   return (
-    <Frame $top={isSlim ? 8 : onBack ? 4 : 14} $bottom={isSlim ? 8 : 14}>
+    <Frame $top={isSlim ? 8 : onBack ? 4 : 14} $bottom={isSlim && !children ? 8 : 14}>
       {onBack && !isSlim && (
         <Inline spread>
           {back}
@@ -51,12 +57,12 @@ export function ScreenHeader({ title, subtitle, onBack, actions = [], children }
           {isSlim && back}
           <Fill gap={2}>
             {Boolean(title) && (
-              <Words role="heading" tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              <Words role="heading" tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={PINNED_SCALE}>
                 {title}
               </Words>
             )}
             {Boolean(subtitle) && (
-              <Subline tone="onHeader" numberOfLines={isSlim ? 1 : 2} maxFontSizeMultiplier={1.3}>
+              <Subline tone="onHeader" numberOfLines={isSlim ? 1 : 2} maxFontSizeMultiplier={PINNED_SCALE}>
                 {subtitle}
               </Subline>
             )}

@@ -6,7 +6,7 @@ import styled from 'styled-components/native';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Input } from './Input';
-import { Label } from './Text';
+import { Label, PINNED_SCALE } from './Text';
 import { Touchable } from './Touchable';
 
 /** Sits in a Screen's header, or with `onSheet` in the body. `onFilter` adds the filter button. */
@@ -25,12 +25,17 @@ export function SearchPill({ value, onChange, label, onFilter, filterCount = 0, 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={PINNED_SCALE}
       />
       {Boolean(value) && <IconButton icon={X} tone="quiet" size={18} label={t('search.clear')} onPress={() => onChange('')} />}
       {onFilter && (
         <Filters label={filterCount ? t('search.activeFilters', { count: filterCount }) : t('search.filters')} onPress={onFilter}>
           <Icon icon={SlidersHorizontal} size={20} />
-          {filterCount > 0 && <Count tone="onAccent">{filterCount}</Count>}
+          {filterCount > 0 && (
+            <Count tone="onAccent" maxFontSizeMultiplier={PINNED_SCALE}>
+              {filterCount}
+            </Count>
+          )}
         </Filters>
       )}
     </Pill>

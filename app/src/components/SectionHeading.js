@@ -4,10 +4,10 @@ import { Chip } from './Chip';
 import { Inline } from './Layout';
 import { Heading } from './Text';
 
-/** `action` is a Button's props, drawn as a text button on the right. */
+/** `action` is a Button's props, drawn as a text button on the right, or underneath where there is no room. */
 export function SectionHeading({ title, count, tone, action }) {
   return (
-    <Line spread>
+    <Line spread wrap gap={0}>
       <Lead wrap>
         <Words role="heading" aria-level={2}>
           {title}
@@ -20,16 +20,18 @@ export function SectionHeading({ title, count, tone, action }) {
 }
 
 const Line = styled(Inline)`
+  align-content: center;
+  column-gap: 12px;
   min-height: 36px;
 `;
 
 const Lead = styled(Inline)`
-  flex: 1;
+  flex-shrink: 1;
 `;
 
 // Its word, not its padding, lines up with the edge of the cards.
 const Action = styled(Button)`
-  margin-right: -12px;
+  margin: 0px -12px;
 `;
 
 const Words = styled(Heading)`

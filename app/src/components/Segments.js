@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
-import { Caption, Label } from './Text';
+import { Caption, Label, PINNED_SCALE } from './Text';
 import { Touchable } from './Touchable';
 
 const FILL_WIDTH = { flexGrow: 1 };
@@ -59,11 +59,11 @@ export function Segments({ options, value, onChange, label, stacked }) {
                 onPress={() => onChange(option.value)}
                 onLayout={(event) => measure(option.value, event)}>
                 <Face $filled={selected && !width} $stacked={stacked}>
-                  <Label tone={tone} maxFontSizeMultiplier={1.3}>
+                  <Label tone={tone} maxFontSizeMultiplier={PINNED_SCALE}>
                     {option.count && !stacked ? `${option.label} ${option.count}` : option.label}
                   </Label>
                   {stacked && (
-                    <Caption tone={tone} maxFontSizeMultiplier={1.3}>
+                    <Caption tone={tone} maxFontSizeMultiplier={PINNED_SCALE}>
                       {option.count ?? '–'}
                     </Caption>
                   )}

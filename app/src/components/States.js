@@ -1,4 +1,5 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +10,7 @@ import { sentenceFor } from '../locales/words';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Strong, Subline } from './Text';
+import { useRoom } from './useRoom';
 
 export function LoadingState() {
   const { t } = useTranslation();
@@ -22,10 +24,11 @@ export function LoadingState() {
 
 /** Says why there is nothing and what to do next. `action` and the quieter `secondary` are a Button's props. */
 export function EmptyState({ icon = Inbox, title, message, action, secondary }) {
+  const { isShort } = useRoom();
   return (
-    <Centre>
-      <Halo>
-        <Icon icon={icon} size={30} />
+    <Centre $short={isShort}>
+      <Halo $short={isShort}>
+        <Icon icon={icon} size={isShort ? 24 : 30} />
       </Halo>
       {Boolean(title) && <Strong centred>{title}</Strong>}
       {Boolean(message) && (
@@ -51,27 +54,20 @@ export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   if (error?.code === 'removed') return <EmptyState icon={Trash} title={t('state.removed')} message={t('state.removedHelp')} />;
   if (isWithheld(error)) return <NotAvailableState />;
-  return (
-    <EmptyState
-      icon={CloudAlert}
-      title={t('state.failed')}
-      message={sentenceFor(error)}
-      action={onRetry && { label: t('retry'), onPress: onRetry }}
-    />
-  );
+  const action = onRetry && { label: t('retry'), onPress: onRetry };
+  if (error?.code === 'offline') return <EmptyState icon={CloudOff} title={t('state.offline')} message={t('state.offlineHelp')} action={action} />;
+  return <EmptyState icon={CloudAlert} title={t('state.failed')} message={sentenceFor(error)} action={action} />;
 }
 
 const Centre = styled.View`
-  flex-grow: 1;
   align-items: center;
-  justify-content: center;
   gap: 8px;
-  padding: 40px 24px;
+  padding: ${({ $short }) => ($short ? '4px 8px 16px' : '40px 24px')};
 `;
 
 const Halo = styled.View`
-  margin-bottom: 6px;
-  padding: 18px;
+  margin-bottom: ${({ $short }) => ($short ? 0 : 6)}px;
+  padding: ${({ $short }) => ($short ? 12 : 18)}px;
   border-radius: 33px;
   background-color: ${({ theme }) => theme.tones.primary.fill};
 `;

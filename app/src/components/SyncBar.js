@@ -5,7 +5,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
-import { Caption } from './Text';
+import { Caption, PINNED_SCALE } from './Text';
 import { Touchable } from './Touchable';
 
 /** Navigation fills this from the data hooks: {offline, waiting, refused, onOpenUnsent}. */
@@ -60,7 +60,7 @@ const Strip = styled.View`
   background-color: ${({ $fill }) => $fill};
 `;
 
-const Words = styled(Caption)`
+const Words = styled(Caption).attrs({ maxFontSizeMultiplier: PINNED_SCALE })`
   flex: 1;
   color: ${({ $ink }) => $ink};
 `;

@@ -7,6 +7,9 @@ const BOLD_FALLBACK = Platform.OS === 'web' ? 'font-weight: 700;' : '';
 // Smaller text is the app's own line, such as "name · date", which a right-to-left name must not turn round.
 const BODY_SIZE = 16;
 
+/** How far text may grow in the parts that never scroll away, so that large text leaves room for the content between them. */
+export const PINNED_SCALE = 1.3;
+
 /** A text style whose `tone` names a colour of the theme. A name in a right-to-left script lines up with the rest of its card. */
 function textStyle(font, size, lineHeight, defaultTone = 'text') {
   return styled.Text.withConfig({ shouldForwardProp: (prop) => prop !== 'tone' && prop !== 'centred' })`

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled from 'styled-components/native';
-import { Label } from './Text';
+import { Label, PINNED_SCALE } from './Text';
 import { handToastsBack } from './toast';
 import { Touchable } from './Touchable';
 
@@ -17,10 +17,14 @@ function ToastMessage({ isVisible, text1, hide, props: { action } }) {
   };
   return (
     <Bubble role="status" pointerEvents={action ? 'auto' : 'none'}>
-      <Message tone="onToast">{text1}</Message>
+      <Message tone="onToast" maxFontSizeMultiplier={PINNED_SCALE}>
+        {text1}
+      </Message>
       {action && (
         <Action onPress={act}>
-          <Label tone="toastAction">{action.label}</Label>
+          <Label tone="toastAction" maxFontSizeMultiplier={PINNED_SCALE}>
+            {action.label}
+          </Label>
         </Action>
       )}
     </Bubble>

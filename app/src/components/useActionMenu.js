@@ -41,7 +41,7 @@ export function useActionMenu() {
             paddingBottom: bottom + 8,
           },
           textStyle: { flexShrink: 1, fontFamily: fonts.regular, color: colors.text },
-          titleTextStyle: { maxWidth: '100%', fontFamily: fonts.bold, fontSize: 18, color: colors.text },
+          titleTextStyle: { maxWidth: '100%', textAlign: 'left', fontFamily: fonts.bold, fontSize: 18, color: colors.text },
           messageTextStyle: { fontFamily: fonts.regular, color: colors.quiet },
           separatorStyle: { backgroundColor: colors.line },
         },

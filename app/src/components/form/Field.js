@@ -1,8 +1,13 @@
 import { getIn } from 'formik';
 import { useContext } from 'react';
-import { Fill, Inline, Stack } from '../Layout';
+import { View } from 'react-native';
+import { Inline, Stack } from '../Layout';
 import { Caption, Label } from '../Text';
+import { useRoom } from '../useRoom';
 import { FormContext } from './Form';
+
+const OWN_LINE = { width: '100%' };
+const BESIDE = { flex: 1 };
 
 /** A field's value, error and setter. `onChange` hears each change that the person makes. */
 export function useFormField(name, onChange) {
@@ -17,6 +22,7 @@ export function useFormField(name, onChange) {
 /** The label above a control, and its error or hint below. Wrap a control of your own in it to make it a field. */
 export function Field({ name, label, hint, aside, children }) {
   const { fields, errors } = useContext(FormContext);
+  const { isCramped } = useRoom();
   const error = errors[name];
   const register = (view) => void (view ? fields.set(name, view) : fields.delete(name));
   return (
@@ -24,8 +30,8 @@ export function Field({ name, label, hint, aside, children }) {
       {Boolean(label) && <Label>{label}</Label>}
       {children}
       {Boolean(error || hint || aside) && (
-        <Inline top>
-          <Fill>
+        <Inline top wrap={isCramped}>
+          <View style={isCramped ? OWN_LINE : BESIDE}>
             {error ? (
               <Caption tone="danger" role="alert" aria-live="polite">
                 {error}
@@ -33,7 +39,7 @@ export function Field({ name, label, hint, aside, children }) {
             ) : (
               Boolean(hint) && <Caption>{hint}</Caption>
             )}
-          </Fill>
+          </View>
           {aside}
         </Inline>
       )}

@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { Fill, Inline } from '../Layout';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
+import { PINNED_SCALE } from '../Text';
 import { Form } from './Form';
 import { screenDraftKey } from './useDraft';
 import { useForm } from './useForm';
@@ -22,6 +23,7 @@ function SubmitButtons({ form, submitLabel, secondary, disabledReason }) {
           variant="text"
           compact
           style={SECONDARY}
+          maxFontSizeMultiplier={PINNED_SCALE}
           label={secondary.label}
           busy={form.busyWith === secondary.intent}
           disabledReason={disabledReason}
@@ -31,6 +33,7 @@ function SubmitButtons({ form, submitLabel, secondary, disabledReason }) {
       <Fill>
         <Button
           variant="filled"
+          maxFontSizeMultiplier={secondary ? PINNED_SCALE : undefined}
           label={submitLabel ?? t('save')}
           busy={form.busyWith === 'save'}
           disabledReason={disabledReason}

@@ -32,12 +32,15 @@ const ENDINGS = { signed_out: 'chooser.signed_out', deactivated: 'signIn.inactiv
 
 function PortalTile({ portal, isLastUsed, onPress }) {
   const { t } = useTranslation('access');
+  const { isCramped } = useRoom();
   return (
     <Card onPress={onPress}>
       <TileLine gap={14}>
-        <Emblem>
-          <Icon icon={ICONS[portal]} tone="onHeader" size={26} />
-        </Emblem>
+        {!isCramped && (
+          <Emblem>
+            <Icon icon={ICONS[portal]} tone="onHeader" size={26} />
+          </Emblem>
+        )}
         <Fill gap={2}>
           <Inline wrap>
             <Heading>{wordFor('role', portal)}</Heading>

@@ -40,9 +40,9 @@ export function AccountsScreen({ navigation }) {
 
   const row = (account) => (
     <Card testID="account-row" onPress={() => navigation.navigate('Account', { id: account.id })}>
-      <Heading numberOfLines={2}>{account.id === user.id ? t('you', { name: account.full_name }) : account.full_name}</Heading>
-      <Subline numberOfLines={1}>{account.org_name}</Subline>
-      {Boolean(account.email) && <Caption numberOfLines={1}>{account.email}</Caption>}
+      <Heading numberOfLines={3}>{account.id === user.id ? t('you', { name: account.full_name }) : account.full_name}</Heading>
+      <Subline numberOfLines={2}>{account.org_name}</Subline>
+      {Boolean(account.email) && <Caption>{account.email}</Caption>}
       <AccountTags account={account} />
     </Card>
   );

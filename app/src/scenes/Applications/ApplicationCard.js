@@ -16,7 +16,7 @@ function Reason({ reason }) {
     <Inline top gap={6}>
       <Icon icon={TriangleAlert} tone={tone} size={17} />
       <Fill>
-        <Caption tone={tone} numberOfLines={2}>
+        <Caption tone={tone} numberOfLines={3}>
           {attentionWords(reason)}
         </Caption>
       </Fill>
@@ -33,10 +33,10 @@ export function ApplicationCard({ application, showStudent, reasons = [], footer
   return (
     <Surface testID="application">
       <Card onPress={() => navigation.navigate('Application', { id })}>
-        <Heading numberOfLines={2}>{showStudent ? student_name : institution_name}</Heading>
+        <Heading numberOfLines={showStudent ? 3 : undefined}>{showStudent ? student_name : institution_name}</Heading>
         {showStudent && <Subline numberOfLines={2}>{agency_name ? t('fromAgency', { agency: agency_name }) : institution_name}</Subline>}
         {Boolean(course) && (
-          <Subline tone={showStudent ? 'quiet' : 'primary'} numberOfLines={2}>
+          <Subline tone={showStudent ? 'quiet' : 'primary'} numberOfLines={3}>
             {course}
           </Subline>
         )}

@@ -1,10 +1,12 @@
 import { localDate } from '@admissions/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Body, Caption, Card, Checkbox, Chip, SectionHeading, showError, showToast, Subline } from '../../components';
+import { Body, Caption, Card, Checkbox, Chip, Inline, SectionHeading, showError, showToast, Subline } from '../../components';
 import { useWrite } from '../../hooks/useWrite';
 import { formatDate } from '../../locales/dates';
 import { confirmHaptic } from '../../services/device/haptics';
+
+const SHRINK = { flexShrink: 1 };
 
 function RequirementRow({ requirement, canEdit, disabledReason, onEdit }) {
   const { t } = useTranslation('applications');
@@ -29,11 +31,17 @@ function RequirementRow({ requirement, canEdit, disabledReason, onEdit }) {
     <Card
       testID="requirement"
       leading={canEdit && <Checkbox hideLabel label={title} value={met} disabledReason={disabledReason} onChange={tick} />}
-      trailing={!canEdit && <Chip label={t(met ? 'requirements.met' : 'requirements.notMet')} tone={met ? 'success' : 'neutral'} />}
       onPress={canEdit && (disabledReason ? () => showToast(disabledReason) : onEdit)}>
       <Body tone={met ? 'quiet' : 'text'}>{title}</Body>
-      {Boolean(due_on) && (
-        <Caption tone={isLate ? 'danger' : 'quiet'}>{t(isLate ? 'requirements.wasDue' : 'requirements.due', { date: formatDate(due_on) })}</Caption>
+      {Boolean(due_on || !canEdit) && (
+        <Inline wrap>
+          {!canEdit && <Chip label={t(met ? 'requirements.met' : 'requirements.notMet')} tone={met ? 'success' : 'neutral'} />}
+          {Boolean(due_on) && (
+            <Caption style={SHRINK} tone={isLate ? 'danger' : 'quiet'}>
+              {t(isLate ? 'requirements.wasDue' : 'requirements.due', { date: formatDate(due_on) })}
+            </Caption>
+          )}
+        </Inline>
       )}
     </Card>
   );

@@ -12,11 +12,12 @@ export function StageProgress({ application: { stage, stage_changed_at } }) {
     <Stack gap={8} style={SPACED}>
       <Inline spread wrap>
         <StageChip stage={stage} />
-        <Caption>{[progress !== null && step, formatAgo(stage_changed_at)].filter(Boolean).join(' · ')}</Caption>
+        <Caption style={SHRINK}>{[progress !== null && step, formatAgo(stage_changed_at)].filter(Boolean).join(' · ')}</Caption>
       </Inline>
       {progress !== null && <ProgressBar value={Math.max(progress, 0.03)} label={step} />}
     </Stack>
   );
 }
 
+const SHRINK = { flexShrink: 1 };
 const SPACED = { paddingVertical: 4 };

@@ -40,10 +40,13 @@ function QuestionBox({ onAsk, disabledReason }) {
   );
 }
 
+// The examples sit by the box that they fill, within reach of the thumb.
+const SPREAD = { justifyContent: 'space-between' };
+
 function Introduction({ onAsk, disabledReason }) {
   const { t } = useTranslation('copilot');
   return (
-    <Fill>
+    <Fill style={SPREAD}>
       <EmptyState icon={Sparkles} title={t('empty')} message={t('emptyHelp')} />
       <Inline wrap>
         {EXAMPLES.map((example) => t(`examples.${example}`)).map((question) => (

@@ -29,7 +29,7 @@ export function CounsellorLoads({ counsellors }) {
       {(showsAll ? counsellors : counsellors.slice(0, AT_FIRST)).map(({ id, full_name, org_name, open_leads, overdue_tasks, never_contacted }) => (
         <Card key={id} testID="counsellor-load">
           <Strong numberOfLines={2}>{full_name}</Strong>
-          {spansOrganisations && <Subline numberOfLines={1}>{org_name}</Subline>}
+          {spansOrganisations && <Subline numberOfLines={2}>{org_name}</Subline>}
           <Inline top wrap gap={14}>
             <Load label={t('load.open')} count={open_leads} tone="primary" onPress={open.leads({ owner: id, open: true })} />
             <Load label={t('load.overdue')} count={overdue_tasks} tone="danger" onPress={open.overdueTasks({ assignee: id })} />

@@ -5,7 +5,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Caption, Fill, Icon, Label, SectionHeading, Subline, Touchable } from '../../components';
+import { Caption, Fill, Icon, Label, SectionHeading, Subline, Touchable, useRoom } from '../../components';
 import { wordFor } from '../../locales/words';
 
 const MARKS = {
@@ -17,8 +17,9 @@ const MARKS = {
 };
 
 /** What the student's level needs. With `onAdd`, a missing item is a button that starts its upload. */
-export function Checklist({ file, onAdd, disabledReason }) {
+export function Checklist({ file, onAdd }) {
   const { t } = useTranslation('documents');
+  const { isCramped } = useRoom();
   const items = documentChecklist(file.level, file.documents, localDate(new Date()));
   const ready = items.filter(({ missing }) => !missing).length;
   return (
@@ -31,14 +32,18 @@ export function Checklist({ file, onAdd, disabledReason }) {
       <Frame testID="checklist">
         {items.map(({ kind, state, missing }, index) => {
           const isButton = missing && Boolean(onAdd);
+          const stateWord = <Caption tone={MARKS[state].tone}>{t(`checklist.${state}`)}</Caption>;
           return (
             <Item
               key={kind}
               $first={index === 0}
-              {...(isButton && { as: Touchable, disabledReason, accessibilityHint: t('checklist.hint'), onPress: () => onAdd(kind) })}>
+              {...(isButton && { as: Touchable, accessibilityHint: t('checklist.hint'), onPress: () => onAdd(kind) })}>
               <Icon {...MARKS[state]} size={20} />
-              <Fill>{missing ? <Label>{wordFor('documentKind', kind)}</Label> : <Subline tone="text">{wordFor('documentKind', kind)}</Subline>}</Fill>
-              <Caption tone={MARKS[state].tone}>{t(`checklist.${state}`)}</Caption>
+              <Fill>
+                {missing ? <Label>{wordFor('documentKind', kind)}</Label> : <Subline tone="text">{wordFor('documentKind', kind)}</Subline>}
+                {isCramped && stateWord}
+              </Fill>
+              {!isCramped && stateWord}
               {isButton && <Icon icon={Upload} size={18} />}
             </Item>
           );

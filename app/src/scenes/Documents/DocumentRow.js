@@ -26,7 +26,7 @@ export function DocumentRow({ document, onMenu }) {
       testID="document"
       onPress={() => navigation.navigate('Document', { id })}
       trailing={onMenu && <IconButton icon={EllipsisVertical} tone="quiet" size={20} label={t('actionsFor', { name })} onPress={onMenu} />}>
-      <Strong numberOfLines={2}>{name}</Strong>
+      <Strong numberOfLines={4}>{name}</Strong>
       <Subline>{kindAndSize(kind, size_bytes)}</Subline>
       <DocumentTags document={document} />
       {Boolean(rejection_reason) && <Caption tone="danger">{rejection_reason}</Caption>}

@@ -57,7 +57,7 @@ export function DocumentsSegment({ file, canEdit }) {
       {uploads.map((upload) => (
         <UploadRow key={upload.id} upload={upload} onRetry={() => announce(upload.fields.name, retry(upload.id))} onDrop={() => drop(upload.id)} />
       ))}
-      <Checklist file={file} onAdd={canEdit && addMissing} disabledReason={disabledReason} />
+      <Checklist file={file} onAdd={canEdit && !disabledReason && addMissing} />
       {documents.items.length > 0 && <SectionHeading title={t('title')} count={!documents.hasMore && documents.items.length} />}
     </>
   );

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Caption,
-  Card,
   confirm,
   EmptyState,
-  ReadValue,
+  ReadValues,
   RecordFrame,
   Screen,
   ScrollBody,
@@ -27,7 +26,7 @@ import { useSession } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
 import { formatDate } from '../../locales/dates';
 import { wordFor } from '../../locales/words';
-import { fieldLabel, fieldText } from '../Leads/profile';
+import { fieldLabel, fieldText, isWideField } from '../Leads/profile';
 import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 import { PairChoice } from './PairChoice';
 
@@ -107,13 +106,13 @@ function MergeForm({ files }) {
         {onlyInOne.length > 0 && (
           <Stack gap={6}>
             <SectionHeading title={t('merge.onlyInOne')} />
-            <Card>
-              <Stack>
-                {onlyInOne.map((field) => (
-                  <ReadValue key={field} label={fieldLabel(field)} value={fieldText(field, kept[field] ?? duplicate[field])} />
-                ))}
-              </Stack>
-            </Card>
+            <ReadValues
+              values={onlyInOne.map((field) => ({
+                label: fieldLabel(field),
+                value: fieldText(field, kept[field] ?? duplicate[field]),
+                isWide: isWideField(field),
+              }))}
+            />
           </Stack>
         )}
       </ScrollBody>
@@ -128,7 +127,9 @@ export function MergeScreen({ route: { params } }) {
   // Both ids open the survivor once the two are merged, here or by someone else.
   const merged = (
     <Screen title={title}>
-      <EmptyState icon={CircleCheck} title={t('merge.done')} />
+      <ScrollBody>
+        <EmptyState icon={CircleCheck} title={t('merge.done')} />
+      </ScrollBody>
     </Screen>
   );
   return (

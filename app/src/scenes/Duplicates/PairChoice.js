@@ -1,14 +1,14 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import styled from 'styled-components/native';
-import { Caption, Icon, Inline, Label, Stack, Touchable } from '../../components';
+import { Caption, Icon, Label, SideBySide, Stack, Touchable } from '../../components';
 
-/** One of two files, side by side. Each file keeps its column down the screen, and `children(file)` draws what it holds. */
+/** One of two files, side by side. Each file keeps its side down the screen, and `children(file)` draws what it holds. */
 export function PairChoice({ label, hint, files, value, onChange, disabledReasonOf, children }) {
   return (
     <Stack gap={6}>
       <Label>{label}</Label>
-      <Inline role="radiogroup" aria-label={label}>
+      <SideBySide role="radiogroup" aria-label={label}>
         {files.map((file) => {
           const isChosen = file.id === value;
           return (
@@ -24,17 +24,15 @@ export function PairChoice({ label, hint, files, value, onChange, disabledReason
             </Side>
           );
         })}
-      </Inline>
+      </SideBySide>
       {Boolean(hint) && <Caption>{hint}</Caption>}
     </Stack>
   );
 }
 
 const Side = styled(Touchable)`
-  flex: 1;
-  align-self: stretch;
+  flex-grow: 1;
   gap: 4px;
-  min-width: 0px;
   padding: 10px;
   border-radius: ${({ theme }) => theme.radius.field}px;
   border-width: 2px;

@@ -9,8 +9,8 @@ export function InstitutionsScreen({ navigation }) {
   const { t } = useTranslation('catalogue');
   const row = ({ id, name, city, country, org_name }) => (
     <Card onPress={() => navigation.navigate('InstitutionForm', { id })}>
-      <Heading numberOfLines={2}>{name}</Heading>
-      {Boolean(city || country) && <Subline numberOfLines={1}>{[city, country].filter(Boolean).join(', ')}</Subline>}
+      <Heading>{name}</Heading>
+      {Boolean(city || country) && <Subline>{[city, country].filter(Boolean).join(', ')}</Subline>}
       {org_name ? <Chip icon={Link} tone="info" label={org_name} /> : <Chip label={t('institutions.unlinked')} />}
     </Card>
   );

@@ -21,14 +21,14 @@ export function LeadRow({ lead, ...rest }) {
   const plan = studyPlan(lead);
   return (
     <Card testID="lead-row" {...rest}>
-      <Heading numberOfLines={2}>{fullName(lead)}</Heading>
-      <Subline numberOfLines={1} tone={plan ? 'primary' : 'quiet'}>
+      <Heading numberOfLines={3}>{fullName(lead)}</Heading>
+      <Subline numberOfLines={2} tone={plan ? 'primary' : 'quiet'}>
         {plan || t('row.noDestination')}
       </Subline>
       <Inline wrap gap={6} style={TAGS}>
         <StatusChip status={lead.status} />
         <Chip label={t('row.score', { score: lead.engagement_score })} {...(isPriority(lead) && { icon: Flame, tone: 'warning' })} />
-        {lead.owner_id !== user.id && Boolean(lead.owner_name) && <Chip icon={UserRound} label={lead.owner_name} />}
+        {lead.owner_id !== user.id && Boolean(lead.owner_name) && <Chip icon={UserRound} numberOfLines={1} label={lead.owner_name} />}
         <PendingMark record={lead} />
       </Inline>
     </Card>

@@ -15,6 +15,9 @@ const FORMATS = {
 
 export const fieldLabel = (field) => i18n.t(`leads:fields.${field}`);
 
+/** Too long to read in half a card. */
+export const isWideField = (field) => ['email', 'education'].includes(field);
+
 /** A profile field's value as a person reads it, or null when it has none. */
 export const fieldText = (field, value) => (value == null ? null : (FORMATS[field] ?? String)(value));
 

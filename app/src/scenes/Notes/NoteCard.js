@@ -16,19 +16,23 @@ export function NoteCard({ note, sharedWith }) {
       <Body selectable>{note.body}</Body>
       {Boolean(sharedWith || note.pending) && (
         <Inline wrap gap={6}>
-          {Boolean(sharedWith) && <Chip tone="info" icon={Landmark} label={t('sharedWith', { institution: sharedWith })} />}
+          {Boolean(sharedWith) && <Chip tone="info" icon={Landmark} numberOfLines={2} label={t('sharedWith', { institution: sharedWith })} />}
           <PendingMark record={note} />
         </Inline>
       )}
       <Foot>
-        <Fill>
+        <Signature>
           <Byline>{t(note.edited_at ? 'editedByline' : 'byline', { author: note.author_name, when: formatDateTime(note.created_at) })}</Byline>
-        </Fill>
+        </Signature>
         <AuthorMenu record={note} path="/notes" words="notes" onEdit={() => navigation.navigate('NoteForm', { id: note.id })} />
       </Foot>
     </Card>
   );
 }
+
+const Signature = styled(Fill)`
+  padding: 12px 0px;
+`;
 
 // As high as the menu's button, which reaches into the card's padding.
 const Foot = styled(Inline)`

@@ -10,6 +10,9 @@ import { useWrite } from '../../hooks/useWrite';
 import { NotificationRow } from './NotificationRow';
 import { recordPath } from './recordPath';
 
+// The button's words, not its padding, line up with the cards.
+const FLUSH = { marginHorizontal: -12 };
+
 function UnreadLine({ unread }) {
   const { t } = useTranslation('notifications');
   const { write, busy } = useWrite();
@@ -19,6 +22,7 @@ function UnreadLine({ unread }) {
       <Button
         compact
         variant="text"
+        style={FLUSH}
         icon={CheckCheck}
         label={t('markAllRead')}
         busy={busy}

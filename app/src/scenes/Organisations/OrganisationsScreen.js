@@ -11,7 +11,7 @@ export function OrganisationsScreen({ navigation }) {
   const { t } = useTranslation('catalogue');
   const row = ({ id, name, type, default_country }) => (
     <Card onPress={() => navigation.navigate('OrganisationForm', { id })}>
-      <Heading numberOfLines={2}>{name}</Heading>
+      <Heading>{name}</Heading>
       <Inline wrap gap={6}>
         <Chip label={wordFor('organisationType', type)} tone={TYPE_TONES[type]} />
         {Boolean(default_country) && <Chip label={countryName(default_country)} />}

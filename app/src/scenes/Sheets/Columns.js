@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Caption, Card, Chip, Fill, Icon, Inline, Label, SelectSheet, Stack, SwitchRow } from '../../components';
+import { Caption, Card, Chip, Fill, Icon, Inline, Label, SelectSheet, Stack, SwitchRow, useRoom } from '../../components';
 import { columnFieldLabel } from './columnWords';
 
 /** A field moves to the column that is given it. Only the phone may be in several. */
@@ -12,8 +12,10 @@ const withField = (mapping, index, field) => mapping.map((held, at) => (at === i
 export function Columns({ preview, choices, change }) {
   const { t } = useTranslation('sheets');
   const [opened, setOpened] = useState(null);
+  const { isCramped } = useRoom();
   const mapping = choices.mapping ?? preview.mapping;
   const labelOf = (field) => (!field && choices.keep_unmatched ? t('columns.inNote') : columnFieldLabel(field));
+  const chipOf = (field) => <Chip label={labelOf(field)} tone={field ? 'primary' : 'neutral'} />;
 
   return (
     <Stack gap={8}>
@@ -29,10 +31,9 @@ export function Columns({ preview, choices, change }) {
             <Fill>
               <Label numberOfLines={3}>{header}</Label>
               <Caption numberOfLines={1}>{example || t('columns.empty')}</Caption>
+              {isCramped && chipOf(mapping[index])}
             </Fill>
-            <Match>
-              <Chip label={labelOf(mapping[index])} tone={mapping[index] ? 'primary' : 'neutral'} />
-            </Match>
+            {!isCramped && <Match>{chipOf(mapping[index])}</Match>}
             <Icon icon={ChevronDown} tone="quiet" size={18} />
           </Inline>
         </Card>

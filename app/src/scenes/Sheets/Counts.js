@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Caption, Card, Inline, Title } from '../../components';
+import { Caption, Card, SideBySide, Title } from '../../components';
+import { inDigits } from '../../locales/words';
 
 const TONES = { new: 'primary', imported: 'primary', kept: 'primary', invalid: 'danger' };
 
@@ -9,22 +10,20 @@ export function Counts({ figures, flagged }) {
   const { t } = useTranslation('sheets');
   return (
     <Card testID="import-counts">
-      <Inline wrap top>
+      <SideBySide leastWidth={78}>
         {Object.entries(figures).map(([key, count]) => (
           <Figure key={key} accessible>
-            <Title tone={count === 0 ? 'quiet' : TONES[key]}>{count.toLocaleString('en')}</Title>
+            <Title tone={count === 0 ? 'quiet' : TONES[key]}>{inDigits(count)}</Title>
             <Caption centred>{t(`counts.${key}`, { count })}</Caption>
           </Figure>
         ))}
-      </Inline>
+      </SideBySide>
       {flagged > 0 && <Footnote centred>{t('counts.flagged', { count: flagged })}</Footnote>}
     </Card>
   );
 }
 
 const Figure = styled.View`
-  flex-grow: 1;
-  flex-basis: 80px;
   align-items: center;
 `;
 

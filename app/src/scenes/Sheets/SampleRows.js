@@ -1,22 +1,24 @@
 import { fullName, IMPORT_FIELDS } from '@admissions/rules';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { Caption, Card, Fill, Inline, SectionHeading, Stack, Strong, Subline } from '../../components';
+import { Caption, Card, Fill, Inline, SectionHeading, Stack, Strong, Subline, useRoom } from '../../components';
 import { formatDate } from '../../locales/dates';
 import { fieldText } from '../Leads/profile';
 import { columnFieldLabel } from './columnWords';
 import { undecidedColumns } from './DateOrders';
 
 function Value({ label, text, tone = 'text' }) {
+  const [Line, Term, Rest] = useRoom().isCramped ? [View, Caption, View] : [Row, Name, Fill];
   return (
-    <Inline top>
-      <Name>{label}</Name>
-      <Fill>
+    <Line>
+      <Term>{label}</Term>
+      <Rest>
         <Subline tone={tone} numberOfLines={6}>
           {text}
         </Subline>
-      </Fill>
-    </Inline>
+      </Rest>
+    </Line>
   );
 }
 
@@ -50,6 +52,8 @@ export function SampleRows({ preview }) {
     </Stack>
   );
 }
+
+const Row = styled(Inline).attrs({ top: true })``;
 
 const Name = styled(Caption)`
   width: 36%;

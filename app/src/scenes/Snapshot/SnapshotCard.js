@@ -2,14 +2,16 @@ import { builtInSnapshot, isOpenTask, snapshotFacts } from '@admissions/rules';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { Banner, Button, Caption, Card, Fill, Heading, Inline, Label, Stack, Subline } from '../../components';
+import { Banner, Caption, Card, Label, SectionHeading, Stack, Subline } from '../../components';
 import { useWrite } from '../../hooks/useWrite';
 import { formatDateTime } from '../../locales/dates';
 import { sentenceFor } from '../../locales/words';
 import { deviceTimeZone } from '../../services/device/timeZone';
 import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 import { NextAction } from './NextAction';
+
+// The heading's line is as high as its button, so the card needs less room above it.
+const RAISED = { marginTop: -6 };
 
 /** A line such as "Last contact: …" gets its label in bold. */
 function Summary({ text }) {
@@ -46,18 +48,11 @@ export function SnapshotCard({ file, canEdit }) {
 
   return (
     <Card testID="snapshot">
-      <Stack gap={8}>
-        <Inline>
-          <Fill>
-            <Heading role="heading" aria-level={2}>
-              {t('title')}
-            </Heading>
-            <Caption>{saved ? t('madeAt', { time: formatDateTime(saved.generated_at) }) : t('current')}</Caption>
-          </Fill>
-          {canEdit && (
-            <Refresh variant="text" compact icon={RefreshCw} label={t('refresh')} busy={busy} disabledReason={disabledReason} onPress={refresh} />
-          )}
-        </Inline>
+      <Stack gap={8} style={RAISED}>
+        <Stack gap={0}>
+          <SectionHeading title={t('title')} action={canEdit && { label: t('refresh'), icon: RefreshCw, busy, disabledReason, onPress: refresh }} />
+          <Caption>{saved ? t('madeAt', { time: formatDateTime(saved.generated_at) }) : t('current')}</Caption>
+        </Stack>
         {error && <Banner tone="danger" message={error.isGone ? sentenceFor(error) : t('unavailable')} />}
         {saved?.file_changed && <Label tone="warning">{t('changed')}</Label>}
         <Summary text={summary} />
@@ -82,8 +77,3 @@ export function SnapshotCard({ file, canEdit }) {
     </Card>
   );
 }
-
-// Lines the button's words up with the card's edge.
-const Refresh = styled(Button)`
-  margin-right: -12px;
-`;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { Card, Inline, ReadValue, SectionHeading } from '../../components';
+import { ReadValues, SectionHeading } from '../../components';
 import { formatAgo, formatDate } from '../../locales/dates';
-import { fieldLabel, fieldText } from '../Leads/profile';
+import { fieldLabel, fieldText, isWideField } from '../Leads/profile';
 import { useChangeBlocker } from '../Unsent/useChangeBlocker';
 
 const GROUPS = {
@@ -16,22 +15,13 @@ const GROUPS = {
 
 /** These are shown even when blank, as a prompt to ask. */
 const EXPECTED = ['phone', 'email', 'country_interest', 'level', 'intake', 'consent'];
-const FULL_WIDTH = ['email', 'education'];
 
 function Group({ title, action, values }) {
   if (values.length === 0) return null;
   return (
     <>
       <SectionHeading title={title} action={action} />
-      <Card>
-        <Inline wrap top gap={14}>
-          {values.map(({ label, value, isWide }) => (
-            <Cell key={label} $isWide={isWide}>
-              <ReadValue label={label} value={value} />
-            </Cell>
-          ))}
-        </Inline>
-      </Card>
+      <ReadValues values={values} />
     </>
   );
 }
@@ -45,7 +35,7 @@ export function ProfileValues({ file, canEdit }) {
   const valuesOf = (fields) =>
     fields
       .filter((field) => (field === 'consent_on' ? file.consent && file.consent_on : file[field]) || EXPECTED.includes(field))
-      .map((field) => ({ label: fieldLabel(field), value: fieldText(field, file[field]), isWide: FULL_WIDTH.includes(field) }));
+      .map((field) => ({ label: fieldLabel(field), value: fieldText(field, file[field]), isWide: isWideField(field) }));
   const record = [
     { label: t('record.owner'), value: file.owner_name },
     { label: t('record.added'), value: formatDate(file.created_at) },
@@ -61,9 +51,3 @@ export function ProfileValues({ file, canEdit }) {
     </>
   );
 }
-
-const Cell = styled.View`
-  flex-grow: 1;
-  flex-shrink: 1;
-  flex-basis: ${({ $isWide }) => ($isWide ? '100%' : '145px')};
-`;

@@ -11,15 +11,15 @@ export function ScoreSheet({ file, onClose }) {
       {signals.map(({ signal, points, most }) => {
         const name = t(`score.signals.${signal}.name`);
         return (
-          <Stack key={signal} gap={6} testID={`signal-${signal}`}>
+          <Stack key={signal} gap={4} testID={`signal-${signal}`}>
             <Inline top>
               <Fill>
                 <Body>{name}</Body>
-                <Caption>{t(`score.signals.${signal}.rule`, SCORE_SIGNALS[signal])}</Caption>
               </Fill>
               <Label tone={points ? 'primary' : 'quiet'}>{t('score.points', { points, most })}</Label>
             </Inline>
             <ProgressBar value={points / most} label={name} />
+            <Caption>{t(`score.signals.${signal}.rule`, SCORE_SIGNALS[signal])}</Caption>
           </Stack>
         );
       })}

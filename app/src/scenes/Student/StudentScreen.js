@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen, Segments } from '../../components';
+import { RecordFrame, Screen, Segments } from '../../components';
 import { useLeadFile } from '../../hooks/useLeadFile';
 import { useRecentActions } from '../../hooks/useRecentItems';
 import { useSession } from '../../hooks/useSession';
@@ -52,11 +52,10 @@ export function StudentScreen({ route: { params } }) {
   const query = useLeadFile(params.id);
   const neighbours = useNeighbours();
   const segment = Object.hasOwn(SEGMENTS, params.segment) ? params.segment : 'profile';
-  if (query.data) return <StudentFile file={query.data} segment={segment} neighbours={neighbours} />;
   // Next and previous stay, so that one removed student does not end a walk through the list.
   return (
-    <Screen title={t('title')} actions={neighbours}>
-      <QueryState query={query} />
-    </Screen>
+    <RecordFrame query={query} title={t('title')} actions={neighbours}>
+      {(file) => <StudentFile file={file} segment={segment} neighbours={neighbours} />}
+    </RecordFrame>
   );
 }

@@ -43,10 +43,10 @@ function OneTask({ task, hideStudent }) {
         {!isCramped && <DateColumn at={task.due_at} tone={DATE_TONES[group]} />}
         <Fill gap={4}>
           {isCramped && <Label tone={DATE_TONES[group]}>{formatDateTime(task.due_at)}</Label>}
-          <TaskTitle tone={task.done ? 'quiet' : 'text'} $done={task.done} numberOfLines={3}>
+          <TaskTitle tone={task.done ? 'quiet' : 'text'} $done={task.done} numberOfLines={isCramped ? 6 : 4}>
             {title}
           </TaskTitle>
-          {!hideStudent && Boolean(task.lead_name) && <Subline numberOfLines={1}>{task.lead_name}</Subline>}
+          {!hideStudent && Boolean(task.lead_name) && <Subline numberOfLines={2}>{task.lead_name}</Subline>}
           <TaskTags task={task} isOwn={isOwn} />
         </Fill>
       </Inline>

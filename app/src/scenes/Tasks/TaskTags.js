@@ -1,7 +1,7 @@
 import { isPastReminder } from '@admissions/rules';
 import dayjs from 'dayjs';
 import Bell from 'lucide-react-native/icons/bell';
-import User from 'lucide-react-native/icons/user';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { Chip, Inline } from '../../components';
 import { formatDateTime, formatTime } from '../../locales/dates';
 import { PendingMark } from '../Unsent/PendingMark';
@@ -14,7 +14,7 @@ export function TaskTags({ task, isOwn }) {
   return (
     <Inline wrap gap={6}>
       {willRing && <Chip icon={Bell} label={formatReminder(task.remind_at)} />}
-      {!isOwn && <Chip icon={User} label={task.assignee_name} />}
+      {!isOwn && <Chip icon={UserRound} numberOfLines={1} label={task.assignee_name} />}
       <PendingMark record={task} />
     </Inline>
   );

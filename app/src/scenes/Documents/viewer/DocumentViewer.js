@@ -64,7 +64,13 @@ export function DocumentViewer({ document }) {
   const [attempt, setAttempt] = useState(0);
   // It waits for a connection, and once open it stays open without one.
   if (useOnline() && attempt === 0) setAttempt(1);
-  if (attempt === 0) return <EmptyState icon={CloudOff} title={t('viewer.offline')} message={t('viewer.offlineHelp')} />;
+  if (attempt === 0) {
+    return (
+      <ScrollBody>
+        <EmptyState icon={CloudOff} title={t('viewer.offline')} message={t('viewer.offlineHelp')} />
+      </ScrollBody>
+    );
+  }
   return <Viewing key={attempt} document={document} onRetry={() => setAttempt(attempt + 1)} />;
 }
 
