@@ -5,9 +5,15 @@ import { button, field, openTab, shown } from './support/screens.js';
 
 const rows = (page) => page.getByTestId('lead-row').filter({ visible: true });
 
-test('reopened with no signal, the app finds and opens a student she never looked at', async ({ page, workspace, apiAs, signIn }) => {
+test('reopened with no signal, the app finds and opens a student and applications she never looked at', async ({
+  page,
+  workspace,
+  apiAs,
+  signIn,
+}) => {
   const api = await apiAs('counsellor');
   await addNote(api, await addLead(api, { first_name: 'Joaquín', last_name: 'Ibáñez' }), { body: 'Prefers evening calls' });
+  const applications = await api.all('/applications');
   await signIn('counsellor');
   await wholeCaseloadSaved(page, api);
   await setServerSwitch(workspace, { offline: true });
@@ -20,6 +26,15 @@ test('reopened with no signal, the app finds and opens a student she never looke
   await rows(page).getByText('Joaquín Ibáñez').click();
   await page.getByRole('tab', { name: 'Notes' }).click();
   await expect(shown(page, 'Prefers evening calls')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Applications' }).click();
+  await expect(shown(page, `${applications.length} applications`)).toBeVisible();
+  await field(page, 'Search by student').fill('ananya');
+  await expect(shown(page, '2 applications')).toBeVisible();
+  await button(page, 'Institution').click();
+  await page.getByRole('radio', { name: 'Northmoor University 1 application' }).click();
+  await expect(page.getByTestId('application').filter({ visible: true })).toHaveText([/Ananya Iyer.*Northmoor/]);
 });
 
 test('a server that does not answer shows saved data at once, and the offline bar after the timeout', async ({ page, workspace, signIn }) => {

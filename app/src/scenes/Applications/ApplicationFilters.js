@@ -14,15 +14,17 @@ const OPTIONS = {
 };
 
 /** Each choice says how many applications it would leave under the other filters. */
-function FilterChoices({ name, filters, ...rest }) {
+function FilterChoices({ name, filters, countSaved, ...rest }) {
   const { t } = useTranslation('applications');
-  const { data, ...query } = useResource('/applications/counts', { ...filters, [name]: null });
+  const others = { ...filters, [name]: null };
+  const query = useResource(countSaved ? null : '/applications/counts', others);
+  const data = countSaved ? countSaved(others) : query.data;
   const options = data ? OPTIONS[name](data).map((option) => ({ ...option, description: t('list.count', { count: option.count }) })) : [];
   return <SelectSheet title={t(`filters.${name}`)} options={options} value={filters[name]} query={query} {...rest} />;
 }
 
 /** A chip for each filter: tapping one that is set clears it. */
-export function ApplicationFilters({ filters, onChange }) {
+export function ApplicationFilters({ filters, countSaved, onChange }) {
   const { t } = useTranslation('applications');
   const [choosing, setChoosing] = useState(null);
   const [labels, setLabels] = useState({});
@@ -44,7 +46,7 @@ export function ApplicationFilters({ filters, onChange }) {
     <Inline wrap gap={6}>
       {Object.keys(OPTIONS).map(chip)}
       {Boolean(filters.org_id) && chip('org_id')}
-      {choosing && <FilterChoices name={choosing} filters={filters} onSelect={choose} onClose={() => setChoosing(null)} />}
+      {choosing && <FilterChoices name={choosing} filters={filters} countSaved={countSaved} onSelect={choose} onClose={() => setChoosing(null)} />}
     </Inline>
   );
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, PagedList, Screen, SearchPill } from '../../components';
 import { useAfterPause } from '../../hooks/useAfterPause';
-import { usePagedList } from '../../hooks/usePagedList';
+import { useApplicationList } from '../../hooks/useApplicationList';
 import { ApplicationCard } from './ApplicationCard';
 import { ApplicationFilters } from './ApplicationFilters';
 
@@ -17,8 +17,8 @@ export function ApplicationList({ frame, startWith = {} }) {
   const [{ q: typed = '', ...chosen }, setFilters] = useState(startWith);
   const change = (some) => setFilters((others) => ({ ...others, ...some }));
   const filters = { ...chosen, q: useAfterPause(typed.trim()) };
-  const list = usePagedList('/applications', filters);
-  const { counts } = list.extra;
+  const list = useApplicationList(filters);
+  const { counts, countSaved } = list;
 
   const isFiltered = Object.values(filters).some(Boolean);
   const empty = isFiltered
@@ -38,7 +38,7 @@ export function ApplicationList({ frame, startWith = {} }) {
         query={list}
         header={
           <>
-            {(isFiltered || list.items.length > 0) && <ApplicationFilters filters={filters} onChange={change} />}
+            {(isFiltered || list.items.length > 0) && <ApplicationFilters filters={filters} countSaved={countSaved} onChange={change} />}
             {counts && list.items.length > 0 && <Caption aria-live="polite">{t('list.count', { count: totalOf(counts, filters.stage) })}</Caption>}
           </>
         }

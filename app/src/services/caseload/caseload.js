@@ -102,6 +102,8 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
       const file = await vault.get(`file:${id}`).catch(() => null);
       openFiles.set(changed(openFiles.get(), [[id, file ?? null]]));
     }),
+    /** Opens every file, so it is only for when the server cannot be asked. */
+    readApplications: async () => (await vault.entries('file:').catch(() => [])).flatMap(([, file]) => file.applications),
     saveFiles: whenKept(saveFiles),
     /** A screen's copy holds only the newest notes and entries. It never replaces a fuller one, and asks the next sync for one. */
     saveOpenedFile: whenKept((file, asOf) => {
