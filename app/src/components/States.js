@@ -62,7 +62,7 @@ export function ErrorState({ error, onRetry }) {
 const Centre = styled.View`
   align-items: center;
   gap: 8px;
-  padding: ${({ $short }) => ($short ? '4px 8px 16px' : '40px 24px')};
+  padding: ${({ $short }) => ($short ? '12px 8px 16px' : '40px 24px')};
 `;
 
 const Halo = styled.View`

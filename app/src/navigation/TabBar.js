@@ -89,8 +89,8 @@ const Item = styled(Touchable)`
   flex-grow: 1;
   align-items: center;
   gap: 3px;
-  min-width: 17%;
-  padding: 9px 0px 7px;
+  min-width: 14%;
+  padding: 9px 2px 7px;
 `;
 
 const Name = styled(Label)`

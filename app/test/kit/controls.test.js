@@ -95,10 +95,13 @@ describe.each([
     expect(screen.getByText('Priya')).toBeOnTheScreen();
   });
 
-  test('offers another try when it has nothing to show', async () => {
+  test.each([
+    [offline, 'No connection'],
+    [{ code: 'server_error', message: 'The server failed.' }, 'The server failed.'],
+  ])('says why it has nothing to show, and offers another try (%j)', async (error, words) => {
     const refresh = jest.fn();
-    await renderScreen(() => draw({ error: offline, refresh }));
-    expect(screen.getByText('No signal.')).toBeOnTheScreen();
+    await renderScreen(() => draw({ error, refresh }));
+    expect(screen.getByText(words)).toBeOnTheScreen();
     await fireEvent.press(button('Try again'));
     expect(refresh).toHaveBeenCalled();
   });

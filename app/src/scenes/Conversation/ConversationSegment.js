@@ -75,7 +75,7 @@ export function ConversationSegment({ file, canEdit }) {
         maintainVisibleContentPosition={STAY_AT_END}
         onStartReached={() => hasMore && !loadingMore && loadMore()}
         onStartReachedThreshold={1}
-        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: canEdit ? DISC_CLEARANCE : gutter }}
+        contentContainerStyle={{ padding: gutter, paddingTop: rows.length > 0 ? 0 : gutter, paddingBottom: canEdit ? DISC_CLEARANCE : gutter }}
       />
       {hasMore && isAtStart && <EarlierButton busy={loadingMore} onPress={loadMore} />}
       {canEdit && <AddDisc label={t('add')} onPress={() => navigation.navigate('EntryForm', { lead_id: file.id })} />}
