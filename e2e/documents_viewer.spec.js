@@ -69,7 +69,7 @@ test('a locked PDF asks for its password, then shows scans and Chinese text', as
   await signIn('newcomer', await linkTo(await readFile(new URL('files/locked-scans.pdf', import.meta.url))));
   await field(page, 'PDF password').fill('a guess');
   await button(page, 'Open').click();
-  await expect(shown(page, "That is not this PDF's password.")).toBeVisible();
+  await expect(shown(page, 'That is not this PDF’s password.')).toBeVisible();
   await field(page, 'PDF password').fill('open sesame');
   await button(page, 'Open').click();
 

@@ -10,6 +10,6 @@ export function FirstLead() {
   const navigation = useNavigation();
   const { items, loading, error } = useLeadList();
   if (loading || error || items.length > 0) return null;
-  const action = { label: t('leads:empty.add'), onPress: () => navigation.navigate('LeadForm') };
+  const action = { label: t('firstLead.action'), onPress: () => navigation.navigate('LeadForm') };
   return <Banner icon={Users} title={t('firstLead.title')} message={t('firstLead.message')} action={action} />;
 }
