@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Caption, confirm, Screen, ScrollBody, Segments } from '../../components';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
-import { useOnline } from '../../hooks/useOnline';
 import { useSession } from '../../hooks/useSession';
 import { sentenceFor } from '../../locales/words';
 import { BadRows } from './BadRows';
@@ -23,9 +22,8 @@ const PARTS = ['preview', 'columns'];
 const namesPeople = (mapping) => mapping.some((field) => ['first_name', 'full_name'].includes(field));
 const reachesPeople = (mapping) => mapping.some((field) => ['phone', 'email'].includes(field));
 
-function Committing({ name, commit: { progress, isCutOff } }) {
+function Committing({ name, commit: { progress, isWaiting } }) {
   const { t } = useTranslation('sheets');
-  const isWaiting = !useOnline() && isCutOff;
   return (
     <Screen title={t('title')} subtitle={name}>
       <Working

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useOnline } from '../../hooks/useOnline';
 import { useResource } from '../../hooks/useResource';
 import { useWrite } from '../../hooks/useWrite';
 
@@ -15,6 +16,8 @@ export function useCommit(id, onImported) {
   const [attempt, setAttempt] = useState(null);
   const [error, setError] = useState(null);
   const [isCutOff, setCutOff] = useState(false);
+  const [isResendDue, setResendDue] = useState(false);
+  const online = useOnline();
   const polled = useResource(attempt && `/imports/${id}`, null, { persist: false, refetchInterval: POLL_MS }).data;
   const finish = useEffectEvent(onImported);
 
@@ -30,7 +33,11 @@ export function useCommit(id, onImported) {
       if (!isFollowed) return;
       setCutOff(failure.code === 'offline');
       if (failure.code === 'offline') {
-        resend = setTimeout(send, RESEND_MS);
+        setResendDue(true);
+        resend = setTimeout(() => {
+          setResendDue(false);
+          send();
+        }, RESEND_MS);
       } else {
         setError(failure);
         setAttempt(null);
@@ -49,5 +56,7 @@ export function useCommit(id, onImported) {
     setAttempt({ choices });
   }
 
-  return { start, running: Boolean(attempt), progress: polled?.progress ?? null, isCutOff, error };
+  // Until the commit has been sent again, leaving would abandon it, even though the signal is back.
+  const isWaiting = isCutOff && (isResendDue || !online);
+  return { start, running: Boolean(attempt), progress: polled?.progress ?? null, isWaiting, error };
 }
