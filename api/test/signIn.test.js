@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Session } from '../src/models/index.js';
+import { Session, User } from '../src/models/index.js';
 import { apiClient } from './support/client.js';
 import { inDays } from './support/records.js';
 import { assertRefused, sampleSuite } from './support/suite.js';
 
-const as = sampleSuite();
+const as = sampleSuite(() => ({ slowPasswords: true }));
 const logIn = (name, fields) =>
   as.workspace.signedOut.post('/auth/login', { email: `${name}@sample.test`, password: as.workspace.password, portal: 'counsellor', ...fields });
 
@@ -15,6 +15,10 @@ test('sign-in ignores the case and outer spaces of the email, and stores only a 
   assert.equal(data.user.role, 'counsellor');
   assert.doesNotMatch(JSON.stringify(data.user), /password/);
   assert.ok(!JSON.stringify(await Session.findAll()).includes(data.token));
+});
+
+test('a password is stored as a bcrypt hash of cost 11', async () => {
+  assert.match((await User.findByPk(as.counsellor.id)).password_hash, /^\$2b\$11\$/);
 });
 
 test('the password is checked before the portal or the status is told', async () => {

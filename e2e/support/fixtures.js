@@ -27,7 +27,7 @@ export const test = base.extend({
   /** `await apiAs('counsellor')` is an API client with a session of its own. */
   apiAs: ({ workspace }, use) => use(workspace.signIn),
 
-  /** Opens the app as an account, at a path such as 'leads/ID', skipping the slow password check. Resolves to a client on that same session. */
+  /** Opens the app as an account, at a path such as 'leads/ID'. Resolves to a client on that same session. */
   async signIn({ page, workspace }, use) {
     await use(async (name, path = '') => {
       const client = await workspace.signIn(name);

@@ -1,4 +1,5 @@
 import { Piscina } from 'piscina';
+import { settings } from '../settings.js';
 
 // bcrypt in JavaScript would hold up every other request, so it runs on a thread of its own.
 const workers = new Piscina({
@@ -8,6 +9,9 @@ const workers = new Piscina({
   idleTimeout: 30000,
 });
 
-export const hashPassword = (password) => workers.run({ password }, { name: 'hash' });
+// No environment variable sets the cost. Only a server that a test starts has a lower one.
+const run = (name, task) => workers.run({ ...task, cost: settings.passwordCost }, { name });
 
-export const passwordMatches = (password, storedHash) => workers.run({ password, storedHash }, { name: 'verify' });
+export const hashPassword = (password) => run('hash', { password });
+
+export const passwordMatches = (password, storedHash) => run('verify', { password, storedHash });

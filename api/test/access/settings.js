@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import bcrypt from 'bcryptjs';
+import { hashPassword } from '../../src/adapters/passwords.js';
 import { startSession } from '../../src/domain/access/sessions.js';
 import { User } from '../../src/models/index.js';
 import { at } from './targets.js';
 import * as who from './who.js';
 
 const PASSWORD = 'a long password';
-const QUICK_HASH = bcrypt.hashSync(PASSWORD, 4);
 
 const readsSupport = who.adminWith('all_orgs', 'view_accounts');
 const supportRequest = ({ colleague }) => colleague.must.post('/support-requests', { subject: 'Help', message: 'It is stuck.' });
@@ -22,7 +21,7 @@ async function twin(caller) {
     status,
     full_name: 'Invented Twin',
     email: `${randomUUID()}@permissions.test`,
-    password_hash: QUICK_HASH,
+    password_hash: await hashPassword(PASSWORD),
   });
   return { token: await startSession(id) };
 }

@@ -42,6 +42,11 @@ async function embeddedTemplate() {
   if (!existsSync(file)) {
     await openDatabase({ inMemory: true });
     await migrate();
+    // They are half of the files that each start unpacks.
+    for (const name of ['template0', 'template1']) {
+      await database.embedded.engine.exec(`alter database ${name} is_template false`);
+      await database.embedded.engine.exec(`drop database ${name}`);
+    }
     const dump = await database.embedded.engine.dumpDataDir('none');
     await closeDatabase();
     await writeFile(`${file}.${process.pid}`, Buffer.from(await dump.arrayBuffer()));

@@ -11,18 +11,21 @@ import { apiClient } from './client.js';
 import { freshDatabase } from './database.js';
 
 export const SAMPLE_PASSWORD = 'sample password';
+const CHEAPEST_HASH = 4;
 
 /**
  * The real server on a new database, in this process, with the stand-in's switch. One runs at a time.
  * `env` holds settings as an operator gives them. Jobs run only by `runJobs`, unless `jobs` is true.
+ * Passwords are hashed at the real cost only with `slowPasswords`.
  */
-export async function startWorkspace({ sample = true, jobs: runsJobs = false, env = {} } = {}) {
+export async function startWorkspace({ sample = true, jobs: runsJobs = false, env = {}, slowPasswords = false } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'admissions-test-'));
   const { drop, ...databaseSettings } = await freshDatabase();
   const settings = { ...readSettings({ PORT: '0', DATA_DIR: dataDir, SAMPLE_PASSWORD, ...env }), ...databaseSettings };
+  if (!slowPasswords) settings.passwordCost = CHEAPEST_HASH;
   const { url, stop } = await startServer(settings, { sample, standIn: true, jobs: runsJobs, logRequests: false });
 
-  /** A client with a new session for a sample account's name or any account's email. It skips the password, which is slow on purpose. */
+  /** A client with a new session for a sample account's name or any account's email. */
   async function signIn(name) {
     const [user] = await readUsers(sql`u.email = ${name.includes('@') ? name : `${name}@sample.test`}`);
     return { ...apiClient(url, await startSession(user.id)), user, id: user.id };
