@@ -11,7 +11,8 @@ const IDLE_MS = 30 * DAY_MS;
 // Noting every use would make each read a write.
 const NOTE_USE_EVERY_MS = 60 * 60 * 1000;
 
-const USER_COLUMNS = raw(`u.id, u.org_id, o.name as org_name, o.type as org_type, o.default_country, u.role, u.permissions, u.status,
+const USER_COLUMNS =
+  raw(`u.id, u.id as auth_uid, u.org_id, o.name as org_name, o.type as org_type, o.default_country, u.role, u.permissions, u.status,
   u.full_name, u.email, u.push_enabled, u.muted_kinds`);
 const USERS = raw('users u join organisations o on o.id = u.org_id');
 
