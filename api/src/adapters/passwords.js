@@ -1,11 +1,12 @@
 import { Piscina } from 'piscina';
 import { settings } from '../settings.js';
 
-// bcrypt in JavaScript would hold up every other request, so it runs on a thread of its own.
+// bcrypt in JavaScript would hold up every other request, so it runs on a thread of its own, which gives way on a busy machine.
 const workers = new Piscina({
   filename: new URL('passwordWorker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
+  niceIncrement: 5,
   idleTimeout: 30000,
 });
 
