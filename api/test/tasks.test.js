@@ -81,3 +81,19 @@ test('the server raises a reminder once, again after a new time, and never for a
   await as.senior.must.patch(`/tasks/${open.id}`, { remind_at: inDays(1) });
   assert.deepEqual(await raisedAfter(2), [open.id, open.id]);
 });
+
+test("an organisation filter narrows the team's tasks and their counts, and never widens them", async () => {
+  const [lead, removed] = [await addLead(as.newcomer), await addLead(as.newcomer)];
+  const [task] = [await addTask(as.newcomer, lead), await addTask(as.newcomer, removed), await addTask(as.newcomer, null)];
+  await as.newcomer.must.delete(`/leads/${removed.id}`);
+  async function upcoming(client) {
+    const { data, counts } = await client.get(`/tasks?group=upcoming&limit=200&org_id=${as.newcomer.user.org_id}`);
+    assert.equal(counts.upcoming, data.length);
+    return data;
+  }
+
+  const seen = await upcoming(as.admin);
+  assert.ok(idsOf(seen).includes(task.id));
+  assert.ok(seen.every(({ lead_id, assignee_id }) => lead_id && lead_id !== removed.id && assignee_id === as.newcomer.id));
+  for (const outsider of [as.manager, as.counsellor, as.senior]) assert.deepEqual(await upcoming(outsider), []);
+});

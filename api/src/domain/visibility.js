@@ -40,16 +40,24 @@ export function visibleApplications(user) {
 /** The leads whose tasks this account sees. It may not see the leads themselves. */
 const taskScope = (user) => (holds(user, 'view_tasks') ? organisationScope(user) : leadScope(user));
 
-export const onTaskLeadWithin = (scope) => sql`exists (select from leads l where l.id = t.lead_id and ${liveLeadsWithin(scope)})`;
+/** The part of a scope that lies in one organisation. */
+const narrowed = (scope, org_id) => (scope && (scope.org_id ?? org_id) === org_id ? { ...scope, org_id } : null);
 
-/** A task follows its lead, and one without a lead is its assignee's alone. A count adds up the two kinds, as each has an index of its own. */
-export function visibleTaskKinds(user) {
-  const scope = taskScope(user);
-  const leadInReach = reachesAll(scope) ? onLiveLead('t.lead_id') : onTaskLeadWithin(scope);
-  return [sql`t.lead_id is not null and ${leadInReach}`, sql`t.lead_id is null and t.assignee_id = ${user.id}`];
+function onTaskLeadWithin(scope) {
+  if (reachesAll(scope)) return sql`t.lead_id is not null and ${onLiveLead('t.lead_id')}`;
+  return sql`exists (select from leads l where l.id = t.lead_id and ${liveLeadsWithin(scope)})`;
 }
 
-export const visibleTasks = (user) => sql`(${join(visibleTaskKinds(user), ' or ')})`;
+/**
+ * A task follows its lead, and one without a lead is its assignee's alone. With `orgId`, only those on that organisation's leads.
+ * A count adds up the kinds, as each has an index of its own.
+ */
+export const visibleTaskKinds = (user, orgId) =>
+  orgId
+    ? [onTaskLeadWithin(narrowed(taskScope(user), orgId))]
+    : [onTaskLeadWithin(taskScope(user)), sql`t.lead_id is null and t.assignee_id = ${user.id}`];
+
+export const visibleTasks = (user, orgId) => sql`(${join(visibleTaskKinds(user, orgId), ' or ')})`;
 
 /** An admin with the dashboard may count the leads and tasks in their reach without seeing them. Never read rows as this account. */
 export const asCounter = (user) =>

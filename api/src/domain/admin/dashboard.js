@@ -4,7 +4,7 @@ import { allOf, firstRow, join, raw, rows, sql } from '../../db/query.js';
 import { countByStage } from '../casework/applicationList.js';
 import { groupConditions } from '../casework/taskList.js';
 import { filterConditions, topPriorityLeads } from '../leads/list.js';
-import { asCounter, onTaskLeadWithin, organisationScope, visibleLeads, visibleTaskKinds, within } from '../visibility.js';
+import { asCounter, organisationScope, visibleLeads, visibleTaskKinds, within } from '../visibility.js';
 
 const MOST_REGIONS = 8;
 const CONVERSION_DAYS = 90;
@@ -43,8 +43,8 @@ function countLeads(inScope, filters) {
 }
 
 function countOverdueTasks(counter, org_id) {
-  const chosen = allOf(groupConditions('UTC').overdue, org_id && onTaskLeadWithin({ org_id }));
-  const kinds = visibleTaskKinds(counter).map((kind) => sql`select t.assignee_id from tasks t where ${kind} and ${chosen}`);
+  const { overdue } = groupConditions('UTC');
+  const kinds = visibleTaskKinds(counter, org_id).map((kind) => sql`select t.assignee_id from tasks t where ${kind} and ${overdue}`);
   return rows(sql`select assignee_id, count(*)::integer as count from (${join(kinds, ' union all ')}) t group by 1`);
 }
 

@@ -6,7 +6,7 @@ import { Task } from '../../models/index.js';
 import { forbidden, notAvailable } from '../../refusal.js';
 import { findLead, refuseMissing } from '../leads/find.js';
 import { planFor } from '../leads/list.js';
-import { onTaskLeadWithin, visibleTaskKinds, visibleTasks } from '../visibility.js';
+import { visibleTaskKinds, visibleTasks } from '../visibility.js';
 import { TASK_COLUMNS } from './views.js';
 
 export const TASKS_FROM = raw('from tasks t left join leads l on l.id = t.lead_id');
@@ -31,26 +31,25 @@ export function groupConditions(tz) {
 }
 
 /** One student's tasks, or else a counsellor's own, or the team's for an admin. It does not check visibility. */
-async function chosenTasks(user, { lead_id, assignee, org_id }) {
+async function chosenTasks(user, { lead_id, assignee }) {
   if (!lead_id && user.role === 'admin' && !holds(user, 'view_tasks')) throw forbidden();
   return allOf(
     lead_id && sql`t.lead_id = ${(await findLead(user, lead_id)).id}`,
     !lead_id && user.role === 'counsellor' && sql`t.assignee_id = ${user.id}`,
-    assignee && sql`t.assignee_id = ${assignee}`,
-    org_id && onTaskLeadWithin({ org_id })
+    assignee && sql`t.assignee_id = ${assignee}`
   );
 }
 
 export async function countTasks(user, { tz, ...filters }, groups = TASK_GROUPS) {
   const [chosen, inGroup] = [await chosenTasks(user, filters), groupConditions(tz)];
   const countOf = (group) =>
-    visibleTaskKinds(user).map((kind) => sql`(select count(*)::integer from tasks t where ${allOf(kind, chosen, inGroup[group])})`);
+    visibleTaskKinds(user, filters.org_id).map((kind) => sql`(select count(*)::integer from tasks t where ${allOf(kind, chosen, inGroup[group])})`);
   const counts = groups.map((group) => sql`${join(countOf(group), ' + ')} as ${raw(group)}`);
   return firstRow(sql`select ${join(counts)}`, planFor(user));
 }
 
 export async function listTasks(user, { limit, cursor, group, tz, ...filters }) {
-  const where = allOf(visibleTasks(user), await chosenTasks(user, filters), group && groupConditions(tz)[group]);
+  const where = allOf(visibleTasks(user, filters.org_id), await chosenTasks(user, filters), group && groupConditions(tz)[group]);
   const order = group === 'done' ? LAST_DONE_FIRST : SOONEST_FIRST;
   const { data, next_cursor } = await page({ select: SELECT, where, order }, { limit, cursor }, planFor(user));
   return { data: data.map(shownTo(user)), next_cursor };
