@@ -64,6 +64,27 @@ test('an institution hears of each edit to its case, by the application alone, a
   for (const { heard } of blind) assert.deepEqual(heard, []);
 });
 
+test('an institution hears when the student on its case changes or goes, but not of the rest of her profile', async (t) => {
+  const [lead, duplicate] = [await addLead(as.counsellor), await addLead(as.counsellor, { level: 'master' })];
+  const { id } = await addApplication(as.counsellor, lead);
+  const [institution, other] = await Promise.all([as.institution, as.institution2].map((client) => listen(t, client)));
+  const [agency, admin] = [as.counsellor.must, as.admin.must];
+  const writes = [
+    () => agency.patch(`/leads/${lead.id}`, { last_name: 'Renamed' }),
+    () => agency.patch(`/leads/${lead.id}`, { phone: '+447700900123' }),
+    () => agency.post(`/leads/${lead.id}/merge`, { duplicate_id: duplicate.id }),
+    () => agency.delete(`/leads/${lead.id}`),
+    () => admin.post(`/leads/${lead.id}/restore`),
+    () => admin.post('/leads/reassign', { lead_ids: [lead.id], owner_id: as.colleague.id }),
+    () => admin.post(`/leads/${lead.id}/erase`),
+  ];
+
+  await agency.patch(`/leads/${lead.id}`, { city: 'Pune' });
+  for (const write of writes) await Promise.all([write(), once(institution.socket, 'application:changed')]);
+  const changes = institution.heard.filter(([name]) => name !== 'notification:new');
+  assert.deepEqual([changes, other.heard], [writes.map(() => ['application:changed', { application_id: id }]), []]);
+});
+
 test('a change to an account is told to that account alone', async (t) => {
   const [changed, other] = await Promise.all([as.newcomer, as.colleague].map((client) => listen(t, client)));
   await Promise.all([once(changed.socket, 'account:changed'), as.admin.must.patch(`/accounts/${as.newcomer.id}`, { permissions: ['export_leads'] })]);

@@ -2,6 +2,7 @@ import { removeFilesAfterCommit } from '../../adapters/files.js';
 import { rows, sql } from '../../db/query.js';
 import { inTransaction } from '../../db/transaction.js';
 import { auditLead } from '../audit.js';
+import { announceCasesOf } from '../casework/cases.js';
 import { announceLeads } from '../leads/scoring.js';
 import { dropSpreadsheetsOf } from '../sheets/imports.js';
 import { actingAdmin } from './acting.js';
@@ -29,6 +30,7 @@ export async function eraseLead(user, id) {
   const admin = await actingAdmin(user, 'manage_leads');
   const lead = await lockAnyLead(admin, id);
   await dropSpreadsheetsOf(lead.org_id);
+  await announceCasesOf([lead.id]);
   await erase(admin, lead);
 }
 

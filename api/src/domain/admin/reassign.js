@@ -4,6 +4,7 @@ import { raw, rows, sql } from '../../db/query.js';
 import { invalid, notAvailable } from '../../refusal.js';
 import { readUser, readUsers } from '../access/sessions.js';
 import { audit } from '../audit.js';
+import { announceCasesOf } from '../casework/cases.js';
 import { findLead } from '../leads/find.js';
 import { assignmentOf, chooseOwner } from '../leads/owners.js';
 import { announceLeads, refreshLeads } from '../leads/scoring.js';
@@ -36,6 +37,7 @@ async function moveLeads(admin, leads, { owner_id, org_id }) {
   // The former owners are told too, so that the leads leave their lists.
   announceLeads(leads);
   await refreshLeads(ids);
+  await announceCasesOf(ids);
   return tasks;
 }
 

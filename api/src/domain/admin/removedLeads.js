@@ -5,6 +5,7 @@ import { allOf, iso, raw, sql } from '../../db/query.js';
 import { Lead } from '../../models/index.js';
 import { notAllowed, notAvailable } from '../../refusal.js';
 import { auditLead } from '../audit.js';
+import { announceCasesOf } from '../casework/cases.js';
 import { readFile } from '../leads/file.js';
 import { refuseOldLink, resolveLead } from '../leads/find.js';
 import { LEAD_ROW, searchConditions } from '../leads/list.js';
@@ -45,6 +46,7 @@ export async function restoreLead(user, id) {
     await recordLeadEvent(admin, id, 'restored');
     await auditLead(admin, 'lead_restored', lead);
     await refreshLeads([id]);
+    await announceCasesOf([id]);
   }
   return readFile(admin, id);
 }

@@ -7,6 +7,11 @@ import { refreshLeads } from '../leads/scoring.js';
 import { notify } from '../notifications.js';
 import { covers, institutionScope } from '../visibility.js';
 
+// An open app reloads its cases on any hint, so a large change needs only a few.
+const HINTS_PER_ORGANISATION = 20;
+
+const announceCase = ({ id, org_id }) => hintAfterCommit({ type: 'application', id, org_id });
+
 async function refuseMissingCase(user, id) {
   if (user.role !== 'institution') return refuseMissing(user, id);
   const institution = await Institution.findByPk((await RemovedRecord.findByPk(id))?.institution_id);
@@ -35,7 +40,15 @@ export const lockCase = (user, id) => findCase(user, id, { lock: true });
 /** Ends a write that brings no notification: `refreshLeads`, and for a case a hint to the institution's open apps. */
 export async function refreshCase({ application, lead, institution }) {
   await refreshLeads([lead.id]);
-  if (institution?.org_id) hintAfterCommit({ type: 'application', id: application.id, org_id: institution.org_id });
+  if (institution?.org_id) announceCase({ id: application.id, org_id: institution.org_id });
+}
+
+/** For a change to leads that shows on their cases: hints to the open apps of the institutions that follow them. */
+export async function announceCasesOf(leadIds) {
+  const cases = await rows(sql`select id, org_id from (select a.id, i.org_id, row_number() over (partition by i.org_id) as place
+    from applications a join institutions i on i.id = a.institution_id where a.lead_id = any(${leadIds}) and i.org_id is not null) followed
+    where place <= ${HINTS_PER_ORGANISATION}`);
+  cases.forEach(announceCase);
 }
 
 /** Tells the counsellor and the institution's users. `title` is a function of the student's name. */

@@ -4,6 +4,7 @@ import { raw, rows, sql } from '../../db/query.js';
 import { Lead } from '../../models/index.js';
 import { forbidden, invalid, notAllowed } from '../../refusal.js';
 import { auditLead } from '../audit.js';
+import { announceCasesOf } from '../casework/cases.js';
 import { readFile } from './file.js';
 import { lockLead, refuseOldLink } from './find.js';
 import { refreshLeads } from './scoring.js';
@@ -54,5 +55,6 @@ export async function mergeLeads(user, id, { duplicate_id, take = [] }) {
   await moveFile(duplicate, survivor);
   await auditLead(user, 'lead_merged', survivor, { duplicate_id: duplicate.id });
   await refreshLeads([survivor.id, duplicate.id]);
+  await announceCasesOf([survivor.id]);
   return readFile(user, survivor.id);
 }

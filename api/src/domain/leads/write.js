@@ -3,6 +3,7 @@ import { clock } from '../../clock.js';
 import { Application, Lead, LeadEvent, Organisation } from '../../models/index.js';
 import { forbidden, invalid, notAllowed, parseOrRefuse } from '../../refusal.js';
 import { auditLead } from '../audit.js';
+import { announceCasesOf } from '../casework/cases.js';
 import { createOnce } from '../createOnce.js';
 import { editedFields, refuseFalseEchoes } from '../edits.js';
 import { notify } from '../notifications.js';
@@ -10,6 +11,8 @@ import { readFile } from './file.js';
 import { lockLead, refuseOldLink } from './find.js';
 import { assignmentOf, chooseOwner } from './owners.js';
 import { refreshLeads } from './scoring.js';
+
+const SHOWN_ON_CASES = ['first_name', 'last_name', 'email', 'phone', 'level'];
 
 export const recordLeadEvent = (user, leadId, kind, details) =>
   LeadEvent.create({ lead_id: leadId, kind, details, by_user: user.id }, { returning: false });
@@ -42,8 +45,10 @@ export async function editLead(user, id, { was, ...typed }) {
   refuseFalseEchoes(lead, typed);
   const { default_country } = await Organisation.findByPk(lead.org_id);
   const profile = await Lead.findByPk(lead.id);
-  await saveProfile(profile, editedFields(profile, { was, ...parseOrRefuse(leadChangesSchema(default_country), typed) }));
+  const changes = editedFields(profile, { was, ...parseOrRefuse(leadChangesSchema(default_country), typed) });
+  await saveProfile(profile, changes);
   await refreshLeads([lead.id]);
+  if (SHOWN_ON_CASES.some((field) => field in changes)) await announceCasesOf([lead.id]);
   return readFile(user, lead.id);
 }
 
@@ -68,4 +73,5 @@ export async function deleteLead(user, id) {
   await recordLeadEvent(user, id, 'removed');
   await auditLead(user, 'lead_deleted', lead);
   await refreshLeads([id]);
+  await announceCasesOf([id]);
 }
