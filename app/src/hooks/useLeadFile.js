@@ -20,6 +20,7 @@ function useFile(id, queryOptions) {
   function onAnswer({ data, asOf }) {
     if (data?.id !== id) caseload.dropLeads([id]);
     if (data) caseload.saveOpenedFile(data, asOf);
+    else caseload.dropTasks((task) => task.lead_id === id);
   }
 
   const read = useServerRecord(id && `/leads/${id}`, null, { enabled: !useIsUnsent(id), persist: !keepsCaseload(), onAnswer, ...queryOptions });

@@ -177,7 +177,7 @@ describe('recent items', () => {
     await handOver(lead);
     await phone.restart();
     await eventually(() => expect(asked).toContain(`/leads/${lead.id}`));
-    expect([phone.saved.leads.has(lead.id), titles()]).toEqual([false, []]);
+    expect([phone.saved.leads.has(lead.id), phone.saved.tasks.has(task.id), titles()]).toEqual([false, false, []]);
 
     phone.goOnline();
     await phone.restart();

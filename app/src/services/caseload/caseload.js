@@ -90,7 +90,7 @@ export function openCaseload({ vault, isKept, ownsTask, sentSince, onDropped }) 
     state,
     openFiles,
     settled: () => turn,
-    /** Whether a lead, an application or a task is saved. A task can outlast its lead's file until the next whole sync, and then does not count. */
+    /** Whether a lead, an application or a task is saved. A task whose lead is not saved, such as a lost one, does not count. */
     holds(id) {
       const { leads, tasks } = state.get();
       if (tasks.has(id)) return !tasks.get(id).lead_id || leads.has(tasks.get(id).lead_id);

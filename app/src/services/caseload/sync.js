@@ -20,9 +20,13 @@ export function createSync({ caseload, request, keepsCaseload }) {
     const [newer, asOf] = await fetchNow('/sync/manifest', { unless: manifest?.digest });
     manifest = newer ?? manifest;
     const listed = new Set(manifest.leads.map(({ id }) => id));
-    await caseload.dropLeads(savedIds.filter((id) => !listed.has(id)));
+    const gone = savedIds.filter((id) => !listed.has(id));
+    const tasksDiffer = manifest.tasks_revision !== caseload.state.get().tasksRevision;
+    // A student's tasks go before her file, in case the sync breaks off. Those that are still hers come back in the next request.
+    if (tasksDiffer) await caseload.dropTasks((task) => gone.includes(task.lead_id));
+    await caseload.dropLeads(gone);
 
-    if (manifest.tasks_revision !== caseload.state.get().tasksRevision) {
+    if (tasksDiffer) {
       const [{ tasks, revision }, tasksAsOf] = await fetchNow('/sync/tasks');
       await caseload.replaceTasks(tasks, tasksAsOf, revision);
     }
