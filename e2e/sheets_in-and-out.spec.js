@@ -86,8 +86,12 @@ test("an admin's import of a Polish file is spelt as they choose, and finishes b
   await expect(containing(page, 'Phones from United Kingdom')).toBeVisible();
   await expect(shown(page, 'Say whether the names are spelt right.')).toBeVisible();
   await page.getByRole('radio', { name: 'No, try another language' }).click();
+  const reading = new Promise((resolve) => page.route('**/imports/*', resolve, { times: 1 }));
   await page.getByRole('radio', { name: 'Central European' }).click();
+  await page.getByRole('radio', { name: 'Yes, they are right' }).click();
+  await (await reading).continue();
   await expect(page.getByTestId('sample-row').last()).toContainText('Łukasz Pair');
+  await expect(shown(page, 'Say whether the names are spelt right.')).toBeVisible();
   await page.getByRole('radio', { name: 'Yes, they are right' }).click();
 
   let sent = 0;

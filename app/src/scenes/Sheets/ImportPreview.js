@@ -43,7 +43,7 @@ export function ImportPreview({ first, onImported, onClose }) {
   const { preview, choices, change, stale, error } = usePreview(first);
   const commit = useCommit(first.id, onImported);
   const [part, setPart] = useState('preview');
-  const [isSpeltRight, setSpeltRight] = useState(false);
+  const [confirmedPage, setConfirmedPage] = useState(null);
 
   usePreventRemove(!commit.running, async () => {
     const question = { title: t('leave.title'), message: t('leave.message'), confirmLabel: t('common:discard'), danger: true };
@@ -51,13 +51,15 @@ export function ImportPreview({ first, onImported, onClose }) {
   });
   if (commit.running) return <Committing name={first.name} commit={commit} />;
 
-  const { counts, mapping } = preview;
+  const { counts, mapping, letters } = preview;
+  // An answer given while the file is being read again is about the words that were on show, not the new ones.
+  const isSpeltRight = !letters || letters.code_page === confirmedPage;
   const count = counts.new + (preview.keep_duplicates ? counts.duplicate : 0);
   const lacksColumns = !namesPeople(mapping) || !reachesPeople(mapping);
   const failure = error ?? commit.error;
   const obstacle = [
     [isAdmin && !choices.owner_ids?.length, 'owners'],
-    [Boolean(preview.letters) && !isSpeltRight, 'spelling'],
+    [!isSpeltRight, 'spelling'],
     [undecidedColumns(preview).length > 0, 'dates'],
     [count === 0, 'nothing'],
   ].find(([applies]) => applies)?.[1];
@@ -105,7 +107,7 @@ export function ImportPreview({ first, onImported, onClose }) {
               />
             )}
             {isAdmin && <OwnersChoice value={choices.owner_ids ?? []} onChange={(owner_ids) => change({ owner_ids })} />}
-            {preview.letters && <Spelling {...shared} isRight={isSpeltRight} onAnswer={setSpeltRight} />}
+            {letters && <Spelling {...shared} isRight={isSpeltRight} onConfirm={setConfirmedPage} />}
             <DateOrders {...shared} />
             <ImportOptions {...shared} />
             {counts.invalid > 0 && <BadRows id={first.id} count={counts.invalid} problems={preview.problems} />}

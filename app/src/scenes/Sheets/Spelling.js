@@ -5,13 +5,13 @@ import { Body, ChoiceChips, SelectSheet } from '../../components';
 import { Question } from './Question';
 
 /** Has the person check some words of a file whose code page is only a guess, and name another where they are wrong. */
-export function Spelling({ preview: { letters }, change, isRight, onAnswer }) {
+export function Spelling({ preview: { letters }, change, isRight, onConfirm }) {
   const { t } = useTranslation('sheets');
   const [isChoosing, setChoosing] = useState(false);
   const nameOf = (page) => t(`spelling.pages.${page}`);
 
   function answer(value) {
-    onAnswer(value === 'right');
+    onConfirm(value === 'right' ? letters.code_page : null);
     setChoosing(value === 'wrong');
   }
 
