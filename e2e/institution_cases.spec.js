@@ -19,7 +19,7 @@ test("another institution's case is absent from the list, and its link says Not 
   await expect(page.getByText('Theirs')).toHaveCount(0);
 });
 
-test('one request fills Home, and a case takes only a note and a stage update', async ({ page, apiAs, signIn }) => {
+test('one request fills Home, and a case takes only a note and a stage update', async ({ page, context, apiAs, signIn }) => {
   const api = await apiAs('newcomer');
   const lead = await addLead(api, { first_name: 'Priya', email: 'priya@example.com', level: 'master' });
   const { id } = await addApplication(api, lead, { stage: 'accepted' });
@@ -32,6 +32,13 @@ test('one request fills Home, and a case takes only a note and a stage update', 
   await expect(page.getByTestId('application')).toHaveCount(5);
   await expect(shown(page, 'May 2028', { exact: true })).toBeVisible();
   expect(asked.size).toBe(1);
+  await context.setOffline(true);
+  await button(page, 'Accepted: 1').click();
+  await expect(shown(page, 'No connection', { exact: true })).toBeVisible();
+  await button(page, 'Show all cases').click();
+  await expect(page.getByTestId('application')).toHaveCount(5);
+  await context.setOffline(false);
+  await expect(offlineBar(page)).toBeHidden();
   await button(page, 'Show all 6 cases').click();
   await expect(page.getByTestId('application')).toHaveCount(6);
   await button(page, 'Accepted: 1').click();

@@ -33,11 +33,11 @@ export function InstitutionHomeScreen() {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const empty =
-    isSearching || stage
-      ? { icon: SearchX, title: t('noMatch'), action: { label: t('showAll'), onPress: () => showCases(null) } }
-      : { title: t('empty'), message: t('emptyHelp') };
+  const showAll = { label: t('showAll'), onPress: () => showCases(null) };
+  const empty = isSearching || stage ? { icon: SearchX, title: t('noMatch'), action: showAll } : { title: t('empty'), message: t('emptyHelp') };
 
+  // A stage that could not be loaded brings no cards, and there must still be a way back from it.
+  const wayBack = stage && cases.error && <SectionHeading title={wordFor('stage', stage)} action={showAll} />;
   const header = insights && (
     <>
       <StageCards insights={insights} stage={stage} onChange={setStage} />
@@ -60,7 +60,7 @@ export function InstitutionHomeScreen() {
       <PagedList
         ref={list}
         query={isFolded ? { ...cases, items: cases.items.slice(0, AT_FIRST), hasMore: false } : cases}
-        header={header}
+        header={header || wayBack}
         footer={footer}
         renderItem={(application) => <ApplicationCard application={application} showStudent />}
         empty={empty}
