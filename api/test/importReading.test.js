@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import iconv from 'iconv-lite';
 import { CODE_PAGES, LIMITS } from '#rules';
@@ -84,6 +85,20 @@ test('a file that leaves no doubt about its letters asks nothing', async () => {
     assert.equal((await preview(content)).letters, null);
   }
 });
+
+const leadFile = (name) => readFileSync(new URL(`leadFiles/${name}`, import.meta.url));
+
+for (const [name, { country, leads, invalid_rows, duplicate_rows }] of Object.entries(JSON.parse(leadFile('expected.json')).files)) {
+  test(`${name} is stored as expected.json lists it`, async () => {
+    const read = await preview(leadFile(name), { country });
+    assert.deepEqual([read.problems.map(({ row }) => row), read.duplicate_rows], [invalid_rows, duplicate_rows]);
+    assert.equal((await as.counsellor.must.post(`/imports/${read.id}/commit`)).counts.imported, leads.length);
+    for (const lead of leads) {
+      const [stored] = await as.counsellor.all(`/leads?q=${encodeURIComponent(lead.phone)}`);
+      assert.deepEqual(stored, { ...stored, ...lead, status: 'new' });
+    }
+  });
+}
 
 test('exports of advertisements, forms and other systems are matched by their headers', async () => {
   const advert = await preview(
