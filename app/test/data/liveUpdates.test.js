@@ -19,7 +19,7 @@ const fetchCounts = (reads) => reads.map((read) => read.mock.calls.length);
 beforeEach(() => {
   jest.useFakeTimers();
   [push, sync, recheckUser] = [createFakePushService(), jest.fn(), jest.fn()];
-  live = createLiveUpdates({ push, sync, recheckUser, outbox: { flush() {} }, keepsCaseload: () => true });
+  live = createLiveUpdates({ push, sync, recheckUser, outbox: { resume() {} }, keepsCaseload: () => true });
   live.start();
 });
 

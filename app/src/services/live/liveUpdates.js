@@ -33,7 +33,7 @@ export function createLiveUpdates({ push, sync, outbox, recheckUser, keepsCaselo
 
   function catchUp() {
     recheckUser();
-    outbox.flush();
+    outbox.resume();
     refreshAll();
   }
 
@@ -65,7 +65,7 @@ export function createLiveUpdates({ push, sync, outbox, recheckUser, keepsCaselo
         every(ROUTINE_SYNC_MS, syncs.request),
       ];
       push.register();
-      outbox.flush();
+      outbox.resume();
       syncs.request();
     },
     stop() {

@@ -78,6 +78,7 @@ export async function openOutbox({ userId, request, onSent, onChanged }) {
     sent,
     add,
     flush: sender.flush,
+    resume: sender.resume,
     /**
      * Like `add`, for a form that is still open: a prompt refusal is thrown back to it and leaves nothing in the queue.
      * The form's `draft` is dropped while the queue holds the text, or an app that ended during the wait would offer it again.

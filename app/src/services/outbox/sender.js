@@ -75,17 +75,22 @@ export function createSender({ store, exclusive, request, onSent, onRest }) {
     onRest();
   }
 
-  function flush() {
-    if (running) return running;
-    if (!nextToSend(store.items.get(), setAside)) setAside.clear();
-    if (due()) running = drain();
+  /** For a return of the connection. An item that is set aside waits for its timer, as it may be what put the app offline. */
+  function resume() {
+    if (!running && due()) running = drain();
     return running;
   }
 
-  const stopWatching = online.subscribe(flush);
+  function flush() {
+    if (!running && !nextToSend(store.items.get(), setAside)) setAside.clear();
+    return resume();
+  }
+
+  const stopWatching = online.subscribe(resume);
 
   return {
     flush,
+    resume,
     stop() {
       stopped = true;
       stopWatching();
