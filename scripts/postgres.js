@@ -37,7 +37,8 @@ export async function startCluster(parameters = {}) {
   await start();
   return {
     url: (database = 'postgres') => `postgres://postgres@127.0.0.1:${port}/${database}`,
-    createDatabase: (name) => run(path.join(programs, 'createdb'), ['-h', '127.0.0.1', '-p', port, '-U', 'postgres', name]),
+    createDatabase: (name, template = 'template1') =>
+      run(path.join(programs, 'createdb'), ['-h', '127.0.0.1', '-p', port, '-U', 'postgres', '-T', template, name]),
     start,
     stop,
     async remove() {
