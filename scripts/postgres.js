@@ -37,7 +37,7 @@ export async function startCluster(parameters = {}) {
   await start();
   return {
     url: (database = 'postgres') => `postgres://postgres@127.0.0.1:${port}/${database}`,
-    createDatabase: (name, template = 'template1') =>
+    createDatabase: (name, { template = 'template1' } = {}) =>
       run(path.join(programs, 'createdb'), ['-h', '127.0.0.1', '-p', port, '-U', 'postgres', '-T', template, name]),
     start,
     stop,
